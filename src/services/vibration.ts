@@ -1,0 +1,4 @@
+export interface VibrationService {
+  /** One short vibration. */
+  vibrate(): void;
+}

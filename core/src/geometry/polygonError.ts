@@ -1,0 +1,24 @@
+import {findCrossingEdgePairs} from './crossings';
+import {calculateArea, type Ring} from './measurements';
+
+export const POLYGON_ERROR_CODES = [
+  'too_few_vertices',
+  'edges_cross',
+  'area_too_small',
+] as const;
+export type PolygonErrorCode = (typeof POLYGON_ERROR_CODES)[number];
+
+export const MIN_PARCEL_VERTEX_COUNT = 3;
+export const MIN_PARCEL_AREA_M2 = 1;
+
+/** Returns why `ring` is not a valid parcel, or `null` when it is valid. */
+export function findPolygonError(ring: Ring): PolygonErrorCode | null {
+  if (ring.length < MIN_PARCEL_VERTEX_COUNT) {
+    return 'too_few_vertices';
+  }
+  // The edges of a triangle overlap only when it is collinear, which the area test reports.
+  if (ring.length > 3 && findCrossingEdgePairs(ring, 1).length > 0) {
+    return 'edges_cross';
+  }
+  return calculateArea(ring) >= MIN_PARCEL_AREA_M2 ? null : 'area_too_small';
+}

@@ -1,0 +1,4 @@
+export {createCoordinateText} from './csv';
+export * from './exportFile';
+export * from './exportItem';
+export * from './text';

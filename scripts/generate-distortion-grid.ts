@@ -20,11 +20,14 @@ if (checksum !== SOURCE_SHA256) {
   );
 }
 
-const values = Array.from({length: bytes.length / 8}, (_, index) =>
-  bytes.readDoubleLE(index * 8),
+const readValue = (index: number) => bytes.readDoubleLE(index * 8);
+const [minEast, maxEast] = [readValue(0), readValue(1)];
+const [minNorth, maxNorth] = [readValue(2), readValue(3)];
+const [eastStep, northStep] = [readValue(4), readValue(5)];
+const nodeValues = Array.from(
+  {length: bytes.length / 8 - HEADER_VALUE_COUNT},
+  (_, index) => readValue(HEADER_VALUE_COUNT + index),
 );
-const [minEast, maxEast, minNorth, maxNorth, eastStep, northStep] = values;
-const nodeValues = values.slice(HEADER_VALUE_COUNT);
 
 const grid = {
   credit:

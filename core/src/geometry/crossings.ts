@@ -20,8 +20,8 @@ interface Edge {
 function createEdges(ring: Ring): Edge[] {
   const edges: Edge[] = [];
   for (let index = 0; index < ring.length; index++) {
-    const start = ring[index];
-    const end = ring[(index + 1) % ring.length];
+    const start = ring[index]!;
+    const end = ring[(index + 1) % ring.length]!;
     if (start.x70 !== end.x70 || start.y70 !== end.y70) {
       edges.push({
         index,
@@ -36,7 +36,7 @@ function createEdges(ring: Ring): Edge[] {
     }
   }
   for (let index = 0; index < edges.length; index++) {
-    edges[index].next = edges[(index + 1) % edges.length];
+    edges[index]!.next = edges[(index + 1) % edges.length]!;
   }
   return edges;
 }
@@ -92,13 +92,13 @@ export function findCrossingEdgePairs(
   );
   const pairs: [number, number][] = [];
   for (let firstIndex = 0; firstIndex < edges.length; firstIndex++) {
-    const first = edges[firstIndex];
+    const first = edges[firstIndex]!;
     for (
       let secondIndex = firstIndex + 1;
       secondIndex < edges.length;
       secondIndex++
     ) {
-      const second = edges[secondIndex];
+      const second = edges[secondIndex]!;
       if (second.minX > first.maxX) {
         break;
       }

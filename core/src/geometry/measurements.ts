@@ -23,11 +23,11 @@ export function calculateDistance(
 /** Shoelace formula in m², positive when the ring runs clockwise on a north-up map. */
 export function calculateSignedArea(ring: Ring): number {
   // Coordinates relative to the first vertex avoid cancellation between products near 1e11.
-  const origin = ring[0];
+  const origin = ring[0]!;
   let doubleArea = 0;
   for (let index = 2; index < ring.length; index++) {
-    const previous = ring[index - 1];
-    const current = ring[index];
+    const previous = ring[index - 1]!;
+    const current = ring[index]!;
     doubleArea +=
       (previous.x70 - origin.x70) * (current.y70 - origin.y70) -
       (current.x70 - origin.x70) * (previous.y70 - origin.y70);
@@ -43,30 +43,30 @@ export function calculateArea(ring: Ring): number {
 /** Element `i` is the length in metres from vertex `i` to the next; the last one closes the ring. */
 export function calculateSideLengths(ring: Ring): number[] {
   return ring.map((vertex, index) =>
-    calculateDistance(vertex, ring[(index + 1) % ring.length]),
+    calculateDistance(vertex, ring[(index + 1) % ring.length]!),
   );
 }
 
 /** Length of the closed ring in metres. */
 export function calculatePerimeter(ring: Ring): number {
   let perimeter = 0;
-  let previous = ring[ring.length - 1];
+  let previous = ring[ring.length - 1]!;
   for (let index = 0; index < ring.length; index++) {
-    perimeter += calculateDistance(previous, ring[index]);
-    previous = ring[index];
+    perimeter += calculateDistance(previous, ring[index]!);
+    previous = ring[index]!;
   }
   return perimeter;
 }
 
 /** Area centroid of a non-empty ring; the mean of its vertices when it encloses no area. */
 export function calculateCentroid(ring: Ring): Stereo70Point {
-  const origin = ring[0];
+  const origin = ring[0]!;
   const signedArea = calculateSignedArea(ring);
   const isDegenerate = Math.abs(signedArea) < 1e-6;
   let sumX = 0;
   let sumY = 0;
   ring.forEach((vertex, index) => {
-    const next = ring[(index + 1) % ring.length];
+    const next = ring[(index + 1) % ring.length]!;
     const [x0, y0] = [vertex.x70 - origin.x70, vertex.y70 - origin.y70];
     const [x1, y1] = [next.x70 - origin.x70, next.y70 - origin.y70];
     const weight = isDegenerate

@@ -28,8 +28,8 @@ export function estimateAreaUncertainty(ring: MeasuredRing): number {
   ring.forEach((vertex, index) => {
     const sigma =
       (vertex.accuracyM ?? IMAGERY_ACCURACY_M) / RADIUS_TO_SIGMA_RATIO;
-    const previous = ring[(index + ring.length - 1) % ring.length];
-    const next = ring[(index + 1) % ring.length];
+    const previous = ring[(index + ring.length - 1) % ring.length]!;
+    const next = ring[(index + 1) % ring.length]!;
     sigmaSum += sigma;
     variance += (sigma * calculateDistance(previous, next)) ** 2 / 4;
   });
@@ -38,11 +38,6 @@ export function estimateAreaUncertainty(ring: MeasuredRing): number {
     (sigmaSum / ring.length) *
     calculatePerimeter(ring);
   return Math.max(Math.sqrt(variance), lowerBound);
-}
-
-/** Rounds to two significant digits and to at least 1 m², for display: 127 becomes 130. */
-export function roundAreaUncertainty(uncertaintyM2: number): number {
-  return Math.max(1, Math.round(Number(uncertaintyM2.toPrecision(2))));
 }
 
 /** A narrow strip's area is very sensitive to errors in its width. */

@@ -47,16 +47,16 @@ function calculateCorrection(point: Stereo70Point): Stereo70Point {
 
 function unprojectPoint(point: Stereo70Point): LatLon {
   const correction = calculateCorrection(point);
-  const [lon, lat] = projection.inverse([
-    point.y70 - correction.y70,
-    point.x70 - correction.x70,
-  ]);
+  const {x: lon, y: lat} = projection.inverse({
+    x: point.y70 - correction.y70,
+    y: point.x70 - correction.x70,
+  });
   return {lat, lon};
 }
 
 /** Agrees with ANCPI's TransDatRO within 1 mm. Throws if `lat` or `lon` is not finite. */
 export function convertToStereo70({lat, lon}: LatLon): Stereo70Point {
-  const [y70, x70] = projection.forward([lon, lat]);
+  const {x: y70, y: x70} = projection.forward({x: lon, y: lat});
   const correction = calculateCorrection({x70, y70});
   return {x70: x70 + correction.x70, y70: y70 + correction.y70};
 }

@@ -1,0 +1,4 @@
+export * from './averaging';
+export * from './capture';
+export * from './fix';
+export * from './track';

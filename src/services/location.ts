@@ -1,12 +1,8 @@
-import type {LatLon} from '@hotar/core';
+import type {GpsFix} from '@hotar/core';
 
 import type {Unsubscribe} from './subscription';
 
-export interface LocationFix extends LatLon {
-  /** Horizontal accuracy radius; always positive. */
-  accuracyM: number;
-  /** Time of the fix on the device clock, comparable with `Date.now()`. */
-  timestampMs: number;
+export interface LocationFix extends GpsFix {
   speedMps: number | null;
   /** Direction of travel, clockwise from true north. */
   courseDeg: number | null;

@@ -32,6 +32,11 @@ export const colors = {
     accuracyStroke: 'rgba(216, 233, 255, 0.8)',
     label: 'rgba(20, 23, 28, 0.85)',
   },
+  artwork: {
+    fields: ['#6E9150', '#A38F60', '#557F47', '#7F9D58', '#8D7752'],
+    track: '#DACBA3',
+    tree: '#35602F',
+  },
 } as const;
 
 /** PostScript names of the bundled font files. */

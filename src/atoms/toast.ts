@@ -1,0 +1,3 @@
+import {atom} from 'jotai';
+
+export const toastAtom = atom<{message: string; isError: boolean} | null>(null);

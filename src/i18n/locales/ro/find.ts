@@ -1,0 +1,3 @@
+export const find = {};
+
+export const findErrors = {};

@@ -1,0 +1,3 @@
+export const measure = {};
+
+export const measureErrors = {};

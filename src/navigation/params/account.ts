@@ -1,0 +1,4 @@
+export type AccountParams = {
+  SignIn: {token?: string} | undefined;
+  Settings: undefined;
+};

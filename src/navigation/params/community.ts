@@ -1,0 +1,4 @@
+export type CommunityParams = {
+  Experts: undefined;
+  Moderation: undefined;
+};

@@ -1,0 +1,4 @@
+export type MapParams = {
+  Intro: undefined;
+  Map: undefined;
+};

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useAtomValue} from 'jotai';
+import type {ComponentType} from 'react';
 
 import {hasSeenIntroAtom} from '@/atoms/intro';
 import {colors} from '@/constants/theme';
@@ -47,8 +48,13 @@ export function Navigation() {
       <Stack.Navigator
         initialRouteName={hasSeenIntro ? 'Map' : 'Intro'}
         screenOptions={{headerShown: false}}>
-        {SCREENS.map(screen => (
-          <Stack.Screen key={screen.name} {...screen} />
+        {SCREENS.map(({name, component, options}) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            options={options}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

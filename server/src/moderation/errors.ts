@@ -1,0 +1,3 @@
+import type {ErrorCatalog} from '../http/errorCatalog';
+
+export const MODERATION_ERRORS = {} satisfies ErrorCatalog;

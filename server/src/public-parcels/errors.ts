@@ -1,0 +1,3 @@
+import type {ErrorCatalog} from '../http/errorCatalog';
+
+export const PUBLIC_PARCEL_ERRORS = {} satisfies ErrorCatalog;

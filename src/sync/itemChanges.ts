@@ -1,0 +1,47 @@
+import type {ItemContent} from './item';
+
+type FieldName = keyof ItemContent;
+
+/** Leaves out the vertex fields that the server derives again. */
+function serializeField(content: Partial<ItemContent>, name: FieldName) {
+  return JSON.stringify(
+    name === 'vertices'
+      ? content.vertices?.map(({lat, lon, source}) => [lat, lon, source])
+      : content[name],
+  );
+}
+
+/** The entries of `changes` whose value differs from that in `base`. */
+export function getEffectiveChanges(
+  base: ItemContent,
+  changes: Partial<ItemContent>,
+): Partial<ItemContent> {
+  return Object.fromEntries(
+    getFieldNames(changes)
+      .filter(
+        name => serializeField(changes, name) !== serializeField(base, name),
+      )
+      .map(name => [name, changes[name]]),
+  );
+}
+
+/** Whether `changes`, made to `base`, would overwrite a change in `current`. */
+export function hasOverlappingChanges(
+  base: ItemContent,
+  changes: Partial<ItemContent>,
+  current: ItemContent,
+): boolean {
+  return getFieldNames(changes).some(name => {
+    const currentValue = serializeField(current, name);
+    return (
+      currentValue !== serializeField(base, name) &&
+      currentValue !== serializeField(changes, name)
+    );
+  });
+}
+
+function getFieldNames(changes: Partial<ItemContent>): FieldName[] {
+  return (Object.keys(changes) as FieldName[]).filter(
+    name => changes[name] !== undefined,
+  );
+}

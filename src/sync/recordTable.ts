@@ -1,0 +1,188 @@
+import {calculateLatLonBounds, type LatLonBounds} from '@hotar/core';
+
+import {createEmitter} from '@/services/emitter';
+
+import type {Item} from './item';
+import {
+  isPendingRecord,
+  type ItemRecord,
+  type PendingRecord,
+} from './itemRecord';
+import {PendingIndex} from './pendingIndex';
+import {SpatialIndex} from './spatialIndex';
+import type {JsonStorage} from './storage';
+
+const RECORD_KEY_PREFIX = 'item/';
+const LATEST_PARCEL_KEY = 'index/latest-parcel';
+
+/**
+ * The item records of one account, each parsed on first use.
+ *
+ * The storage has no transactions. Index entries are therefore added before a
+ * record is written and removed after it: an interrupted write leaves at most
+ * an extra entry, which readers skip.
+ */
+export class RecordTable {
+  private readonly cache = new Map<string, ItemRecord | undefined>();
+  private readonly changes = createEmitter<void>();
+  private readonly pendingIndex: PendingIndex;
+  private readonly spatialIndex: SpatialIndex;
+  private isFullyCached = false;
+  private batchDepth = 0;
+  private hasUnreportedChange = false;
+
+  readonly subscribe = this.changes.subscribe;
+
+  constructor(private readonly storage: JsonStorage) {
+    this.pendingIndex = new PendingIndex(storage);
+    this.spatialIndex = new SpatialIndex(storage);
+  }
+
+  get(id: string): ItemRecord | undefined {
+    if (!this.cache.has(id)) {
+      this.cache.set(id, this.storage.read<ItemRecord>(RECORD_KEY_PREFIX + id));
+    }
+    return this.cache.get(id);
+  }
+
+  listAll(): ItemRecord[] {
+    if (!this.isFullyCached) {
+      for (const key of this.storage.listKeys(RECORD_KEY_PREFIX)) {
+        this.get(key.slice(RECORD_KEY_PREFIX.length));
+      }
+      this.isFullyCached = true;
+    }
+    return [...this.cache.values()].filter(record => record !== undefined);
+  }
+
+  listPending(): PendingRecord[] {
+    return this.pendingIndex
+      .listIds()
+      .map(id => this.get(id))
+      .filter(isPendingRecord);
+  }
+
+  listInBounds(bounds: LatLonBounds, limit: number): ItemRecord[] {
+    const records = new Set<ItemRecord>();
+    for (const id of this.spatialIndex.findIds(bounds)) {
+      if (records.size >= limit) {
+        break;
+      }
+      const record = this.get(id);
+      if (record?.item) {
+        records.add(record);
+      }
+    }
+    return [...records];
+  }
+
+  getLatestParcel(): ItemRecord | undefined {
+    const id = this.storage.read<string>(LATEST_PARCEL_KEY);
+    return id === undefined ? undefined : this.get(id);
+  }
+
+  write(record: ItemRecord): void {
+    const {id, item, pendingWrite} = record;
+    const previousItem = this.get(id)?.item;
+    if (pendingWrite) {
+      this.pendingIndex.add(id);
+    }
+    if (item && item !== previousItem) {
+      this.spatialIndex.add(id, calculateLatLonBounds(item.vertices));
+    }
+    this.storage.write(RECORD_KEY_PREFIX + id, record);
+    this.completeWrite(id, record, previousItem);
+  }
+
+  remove(id: string): void {
+    const previous = this.get(id);
+    if (previous) {
+      this.storage.remove(RECORD_KEY_PREFIX + id);
+      this.completeWrite(id, undefined, previous.item);
+    }
+  }
+
+  /** Reports all the writes of `run` to subscribers as one change. */
+  runBatch(run: () => void): void {
+    this.batchDepth += 1;
+    try {
+      run();
+    } finally {
+      this.batchDepth -= 1;
+      this.reportChange();
+    }
+  }
+
+  private completeWrite(
+    id: string,
+    record: ItemRecord | undefined,
+    previousItem: Item | null | undefined,
+  ): void {
+    this.cache.set(id, record);
+    try {
+      this.updateIndexesAfterWrite(id, record, previousItem);
+    } catch {
+      // The record is stored, so the write has succeeded. Readers skip the
+      // stale entries, and the latest parcel is only a hint for the map.
+    }
+    this.hasUnreportedChange = true;
+    this.reportChange();
+  }
+
+  private updateIndexesAfterWrite(
+    id: string,
+    record: ItemRecord | undefined,
+    previousItem: Item | null | undefined,
+  ): void {
+    const item = record?.item;
+    if (!record?.pendingWrite) {
+      this.pendingIndex.remove(id);
+    }
+    if (item === previousItem) {
+      return;
+    }
+    if (previousItem) {
+      this.spatialIndex.remove(
+        id,
+        calculateLatLonBounds(previousItem.vertices),
+        item ? calculateLatLonBounds(item.vertices) : undefined,
+      );
+    }
+    if (item) {
+      this.offerLatestParcel(item);
+    } else if (this.storage.read(LATEST_PARCEL_KEY) === id) {
+      this.rebuildLatestParcel();
+    }
+  }
+
+  private offerLatestParcel(item: Item): void {
+    if (isLaterParcel(item, this.getLatestParcel()?.item)) {
+      this.storage.write(LATEST_PARCEL_KEY, item.id);
+    }
+  }
+
+  private rebuildLatestParcel(): void {
+    let latest: Item | undefined;
+    for (const {item} of this.listAll()) {
+      if (item && isLaterParcel(item, latest)) {
+        latest = item;
+      }
+    }
+    if (latest) {
+      this.storage.write(LATEST_PARCEL_KEY, latest.id);
+    } else {
+      this.storage.remove(LATEST_PARCEL_KEY);
+    }
+  }
+
+  private reportChange(): void {
+    if (this.batchDepth === 0 && this.hasUnreportedChange) {
+      this.hasUnreportedChange = false;
+      this.changes.emit();
+    }
+  }
+}
+
+function isLaterParcel(item: Item, other: Item | null | undefined): boolean {
+  return item.kind === 'parcel' && item.updatedAt > (other?.updatedAt ?? '');
+}

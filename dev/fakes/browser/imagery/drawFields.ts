@@ -4,7 +4,7 @@ import {getTextures} from './textures';
 
 const ROW_HEIGHT_M = 84;
 const STRIP_WIDTH_M = 22;
-const HEDGE_PROBABILITY = 0.27;
+const HEDGE_PROBABILITY = 0.38;
 const TREE_SPACING_M = 3.4;
 const FURROW_SPACING_M = 0.9;
 const MIN_FURROW_PX_PER_M = 1;

@@ -21,16 +21,14 @@ export const TILE_SIZE_DP = 256;
 /** Length of the 45.72° parallel, on which the landscape is true to scale. */
 const WORLD_SIZE_M = 27_980_000;
 /** The default device position, as fractions of the Web Mercator square. */
-const ORIGIN = {x: 0.5712236, y: 0.3568667};
+const ORIGIN = {x: 0.5712236, y: 0.3568687};
 /** Below this zoom the fields are enlarged, so that a tile has a bounded count. */
-const MIN_TRUE_SCALE_ZOOM = 14;
-const MAX_FOREST_ZOOM = 14;
+const MIN_TRUE_SCALE_ZOOM = 15;
 
 interface Tile {
   context: CanvasRenderingContext2D;
   extent: Extent;
   sizeM: number;
-  zoom: number;
 }
 
 function drawDistrict(tile: Tile, district: District, scale: number) {
@@ -90,15 +88,15 @@ function drawOverlay(
 
 /** Forests on the high ground, which is never near the origin. */
 function getForestColor(x: number, y: number, scale: number): Rgba {
-  const featureSizeM = 2600 * scale ** 0.75;
+  const featureSizeM = 1500 * scale ** 0.75;
   const elevation = sampleFractalNoise(x / featureSizeM, y / featureSizeM, 6);
   const clearing = Math.max(0, 1 - Math.hypot(x, y) / 3000);
   const density = Math.min(1, Math.max(0, (elevation - clearing - 0.53) * 60));
   const light = sampleFractalNoise(x / 90 / scale, y / 90 / scale, 2) * 30;
   // The haze lowers the contrast of enlarged fields.
-  const haze = Math.min(0.6, Math.log2(scale) * 0.16);
+  const haze = Math.min(0.6, Math.log2(scale) * 0.14);
   const mix = (field: number, forest: number) =>
-    field + (forest + light - field) * (haze > 0 ? density : 1);
+    field + (forest + light - field) * density;
   return [
     mix(98, 26),
     mix(112, 50),
@@ -115,14 +113,14 @@ export function drawTile(column: number, row: number, zoom: number) {
   const minX = column * sizeM - ORIGIN.x * WORLD_SIZE_M;
   const minY = row * sizeM - ORIGIN.y * WORLD_SIZE_M;
   const extent = {minX, minY, maxX: minX + sizeM, maxY: minY + sizeM};
-  const tile = {context, extent, sizeM, zoom};
+  const tile = {context, extent, sizeM};
   const scale = 2 ** Math.max(0, MIN_TRUE_SCALE_ZOOM - zoom);
 
   listDistricts(extent, scale)
     .filter(district => doExtentsOverlap(getExtent(district.outline), extent))
     .forEach(district => drawDistrict(tile, district, scale));
 
-  if (zoom <= MAX_FOREST_ZOOM) {
+  if (scale > 1) {
     drawOverlay(tile, 96, (x, y) => getForestColor(x, y, scale));
   }
   const patchSizeM = Math.max(26, sizeM / 6);

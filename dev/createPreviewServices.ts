@@ -23,6 +23,7 @@ export function createPreviewServices(): {
   const deviceStorage = createBrowserStorage('device');
   const fakes = createFakeServices({
     state: {
+      permission: 'undetermined',
       ...window.initialDeviceState,
       ...JSON.parse(deviceStorage.getString(STATE_KEY) ?? '{}'),
       isForeground: true,

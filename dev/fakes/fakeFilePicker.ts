@@ -24,16 +24,11 @@ export function createFakeFilePicker(
       if (bytes.length > maxBytes) {
         return {status: 'too_large'};
       }
-      try {
-        // The phone's decoder also keeps a byte order mark.
-        const decoder = new TextDecoder('utf-8', {
-          fatal: true,
-          ignoreBOM: true,
-        });
-        return {status: 'picked', name: file.name, text: decoder.decode(bytes)};
-      } catch {
-        return {status: 'unreadable'};
-      }
+      // The phone's decoder also keeps a byte order mark.
+      const decoder = new TextDecoder('utf-8', {
+        ignoreBOM: true,
+      });
+      return {status: 'picked', name: file.name, text: decoder.decode(bytes)};
     },
   };
 }

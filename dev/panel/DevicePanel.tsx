@@ -1,6 +1,7 @@
 import {useSyncExternalStore} from 'react';
 
 import type {PreviewDevice} from '../previewDevice';
+import {LoginSection} from './LoginSection';
 import {PositionSection} from './PositionSection';
 import {SensorSection} from './SensorSection';
 import {SystemSection} from './SystemSection';
@@ -16,6 +17,7 @@ export function DevicePanel({device}: {device: PreviewDevice}) {
         <p>The sensors and the imagery are simulated. The server is real.</p>
       </header>
       <PositionSection device={device} />
+      <LoginSection />
       <SensorSection device={device} />
       <SystemSection device={device} />
     </aside>

@@ -149,3 +149,13 @@
   width: 16px;
   height: 16px;
 }
+
+.panel a {
+  color: #0a4fab;
+}
+
+.panel code {
+  color: #14171c;
+  font: inherit;
+  user-select: all;
+}

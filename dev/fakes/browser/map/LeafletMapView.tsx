@@ -1,16 +1,22 @@
 import 'leaflet/dist/leaflet.css';
 import './leafletMap.css';
 
-import type {Map as LeafletMap} from 'leaflet';
-import {useEffect, useRef, useState, useSyncExternalStore} from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useServices, type MapViewProps} from '@/services';
+import {resolvePadding} from '@/services/mapProjection';
 import {useMapController} from '@/services/useMapController';
 
 import {ImageryLayer} from '../imagery/ImageryLayer';
 import {LeafletContext} from './leafletContext';
-import {createLeafletDriver} from './leafletDriver';
+import {createLeafletDriver, type LeafletDriver} from './leafletDriver';
 import {readyMaps} from './readyMaps';
 
 /** Like the phone's map, this one becomes ready after the first layout. */
@@ -22,7 +28,13 @@ export function LeafletMapView(props: MapViewProps) {
   const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
   const {controller, propsRef} = useMapController(props);
   const containerRef = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<LeafletMap | null>(null);
+  const [readyDriver, setReadyDriver] = useState<LeafletDriver>();
+  const map = readyDriver?.map;
+  const {top, right, bottom, left} = resolvePadding(props.padding);
+
+  useLayoutEffect(() => {
+    readyDriver?.setPadding({top, right, bottom, left});
+  }, [readyDriver, top, right, bottom, left]);
 
   useEffect(() => {
     const container = containerRef.current;
@@ -35,7 +47,7 @@ export function LeafletMapView(props: MapViewProps) {
       const driver = createLeafletDriver(container, () => propsRef.current);
       readyMaps.add(driver);
       controller.attach(driver);
-      setMap(driver.map);
+      setReadyDriver(driver);
       propsRef.current.onReady?.();
       disposeMap = () => {
         controller.detach();

@@ -1,6 +1,6 @@
 import {map as createMap, type Map as LeafletMap} from 'leaflet';
 
-import type {MapCamera, MapViewProps} from '@/services';
+import type {EdgeInsets, MapCamera, MapViewProps} from '@/services';
 import type {MapDriver} from '@/services/mapController';
 import {
   calculateViewport,
@@ -20,6 +20,8 @@ export interface LeafletDriver extends MapDriver {
   getCamera(): MapCamera;
   /** Moves the camera as if the user had panned and zoomed. */
   setCameraByGesture(camera: MapCamera): void;
+  /** Keeps the camera's centre in the middle of the padded area, as Android does. */
+  setPadding(padding: EdgeInsets): void;
 }
 
 /** Creates a Leaflet map in `container` and reports its events to the props. */
@@ -44,10 +46,11 @@ export function createLeafletDriver(
     inertia: false,
   });
   let isGesture = true;
+  let padding = resolvePadding(getProps().padding);
 
   function getFrame(): MapFrame {
     const {x: width, y: height} = map.getSize();
-    return {width, height, padding: resolvePadding(getProps().padding)};
+    return {width, height, padding};
   }
 
   function getCamera(): MapCamera {
@@ -98,6 +101,11 @@ export function createLeafletDriver(
     getZoom: () => map.getZoom(),
     setCamera: camera => moveWithoutGesture(() => setCameraByGesture(camera)),
     setCameraByGesture,
+    setPadding(nextPadding) {
+      const camera = getCamera();
+      padding = nextPadding;
+      moveWithoutGesture(() => setCameraByGesture(camera));
+    },
     getScreenPoint: async coordinate =>
       projectToScreen(coordinate, getCamera(), getFrame()),
     getCoordinate: async point =>

@@ -1,3 +1,10 @@
-import type {ErrorCatalog} from '../http/errorCatalog';
+import {LIMITS} from '@hotar/core';
 
-export const SHARE_ERRORS = {} satisfies ErrorCatalog;
+import type {ErrorCatalog} from '../http/error-catalog';
+
+export const SHARE_ERRORS = {
+  share_limit_reached: {
+    status: 429,
+    message: `An account can make at most ${LIMITS.sharesPerDay} shares in 24 hours.`,
+  },
+} satisfies ErrorCatalog;

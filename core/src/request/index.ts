@@ -1,0 +1,2 @@
+export * from './itemFacts';
+export * from './requestLetter';

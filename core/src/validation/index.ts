@@ -5,3 +5,4 @@ export * from './fields';
 export * from './limits';
 export * from './parcelId';
 export * from './validationCodes';
+export * from './expert';

@@ -22,10 +22,12 @@ export const LIMITS = {
   shareMessageLength: 1_000,
   sharesPerDay: 20,
   submissionsPerParcelPerDay: 3,
+  mailedPdfsPerDay: 10,
 
   reportTextMinLength: 10,
   reportTextMaxLength: 500,
   reportsToHideParcel: 3,
+  reportsPerDay: 20,
   publicParcelsPerViewport: 300,
 
   coordinateFileBytes: 1024 * 1024,

@@ -1,3 +1,8 @@
 import type {ErrorCatalog} from '../http/errorCatalog';
 
-export const EXPERT_ERRORS = {} satisfies ErrorCatalog;
+export const EXPERT_ERRORS = {
+  duplicate_expert: {
+    status: 409,
+    message: 'Another expert has the same type, countyCode, name and email.',
+  },
+} satisfies ErrorCatalog;

@@ -1,0 +1,5 @@
+export * from './bearings';
+export * from './proximity';
+export * from './rerouting';
+export * from './routeProgress';
+export * from './stakeOut';

@@ -1,12 +1,20 @@
 import type {Config} from './config';
 import {createPool, type Pool} from './database/pool';
 import {createLogger, type Logger} from './logger';
+import {createMailQueue, type MailQueue} from './mail/mailQueue';
+import {createMailSender, type SendMail} from './mail/mailSender';
+import type {RouteProvider} from './routing/routeProvider';
+import {loadRouteProvider} from './routing/loadRouteProvider';
 
 /** The dependencies of route handlers and background jobs. */
 export interface Context {
   config: Config;
   logger: Logger;
   pool: Pool;
+  mailQueue: MailQueue;
+  sendMail: SendMail;
+  /** Null on a server without routing tiles. */
+  routeProvider: RouteProvider | null;
 }
 
 /** Tests and the dev entry point pass their stand-ins as `overrides`. */
@@ -17,9 +25,24 @@ export async function createContext(
   const logger = overrides.logger ?? createLogger(config.logLevel);
   const pool =
     overrides.pool ?? createPool(config.databaseUrl, config.databasePoolSize);
-  return {config, logger, pool, ...overrides};
+  const routeProvider =
+    overrides.routeProvider ??
+    (await loadRouteProvider(config.routingTilesDirectory, logger));
+  const mailQueue = overrides.mailQueue ?? createMailQueue({pool, logger});
+  await mailQueue.open();
+  const sendMail = createMailSender(config);
+  return {
+    mailQueue,
+    sendMail,
+    routeProvider,
+    config,
+    logger,
+    pool,
+    ...overrides,
+  };
 }
 
 export async function closeContext(context: Context): Promise<void> {
+  await context.mailQueue.stop();
   await context.pool.end();
 }

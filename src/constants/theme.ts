@@ -28,6 +28,8 @@ export const colors = {
     casing: 'rgba(20, 23, 28, 0.6)',
     public: '#D5D8DE',
     publicFill: 'rgba(255, 255, 255, 0.12)',
+    selectedFill: 'rgba(255, 255, 255, 0.4)',
+    overlapFill: 'rgba(255, 59, 78, 0.7)',
     accuracyFill: 'rgba(29, 133, 255, 0.22)',
     accuracyStroke: 'rgba(216, 233, 255, 0.8)',
     label: 'rgba(20, 23, 28, 0.85)',

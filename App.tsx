@@ -4,6 +4,7 @@ import '@/i18n/i18n';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {ErrorBoundary} from '@/components/ErrorBoundary';
 import {LanguageProvider} from '@/components/LanguageProvider';
 import {RuntimeProvider} from '@/components/RuntimeProvider';
 import {ToastHost} from '@/components/ToastHost';
@@ -15,12 +16,14 @@ export function App({services}: {services: Services}) {
     <ServicesProvider services={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <RuntimeProvider>
-            <LanguageProvider>
-              <Navigation />
-              <ToastHost />
-            </LanguageProvider>
-          </RuntimeProvider>
+          <ErrorBoundary onError={services.crashReporter.recordError}>
+            <RuntimeProvider>
+              <LanguageProvider>
+                <Navigation />
+                <ToastHost />
+              </LanguageProvider>
+            </RuntimeProvider>
+          </ErrorBoundary>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesProvider>

@@ -19,7 +19,8 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  // The first render of a run also transforms the modules that React Native loads lazily.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,

@@ -39,3 +39,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* React Native does not shrink a view unless it is asked to. */
+svg {
+  flex-shrink: 0;
+}

@@ -12,9 +12,9 @@ async function startServer() {
       PORT: port,
       INBOX_PORT: inboxPort,
       SMTP_PORT: await findFreePort(),
-      DEV_DATABASE_NAME: `hotar_e2e_${process.pid}`,
+      DEV_DATABASE_TEMPORARY: 1,
     },
-    readinessUrl: `${process.env.E2E_API_URL}/health`,
+    readinessUrl: `${process.env.E2E_API_URL}/ready`,
   });
 }
 

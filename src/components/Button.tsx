@@ -61,7 +61,10 @@ export function Button({
       )}>
       {isLoading && <ActivityIndicator color={color} aria-hidden />}
       {Icon && !isLoading && <Icon size={20} color={color} />}
-      <AppText variant="strong" className="shrink text-center" style={{color}}>
+      <AppText
+        variant="strong"
+        className={mergeClasses('shrink', !Icon && 'text-center')}
+        style={{color}}>
         {label}
       </AppText>
     </Touchable>

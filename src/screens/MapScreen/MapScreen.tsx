@@ -1,5 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/IconButton';
@@ -7,11 +7,17 @@ import {GpsPill} from '@/components/map/GpsPill';
 import {LocationNotice} from '@/components/map/LocationNotice';
 import {MapFrame} from '@/components/map/MapFrame';
 import {OwnItemsLayer} from '@/components/map/OwnItemsLayer';
+import {PublicParcelLayer} from '@/components/map/PublicParcelLayer';
+import {PublicParcelStatus} from '@/components/map/PublicParcelStatus';
+import {PublicParcelSheet} from '@/components/modals/PublicParcelSheet';
+import type {PublicParcel} from '@/hooks/publicParcel';
 import {useLatestParcel} from '@/hooks/useLatestParcel';
 import {useMapCamera} from '@/hooks/useMapCamera';
+import {usePublicParcels} from '@/hooks/usePublicParcels';
 import type {ScreenProps} from '@/navigation/routeParams';
 
 import {MeasureButtons} from './components/MeasureButtons';
+import {NextStepHint} from './components/NextStepHint';
 import {ShortcutRow} from './components/ShortcutRow';
 
 export function MapScreen({navigation}: ScreenProps<'Map'>) {
@@ -21,33 +27,55 @@ export function MapScreen({navigation}: ScreenProps<'Map'>) {
     initialPoints: latestParcel?.vertices,
     isInitiallyFollowing: true,
   });
+  const publicParcels = usePublicParcels(camera.viewport?.bounds ?? null);
+  const [selectedParcel, setSelectedParcel] = useState<PublicParcel | null>(
+    null,
+  );
   const openItem = useCallback(
     (itemId: string) => navigation.navigate('ItemDetail', {itemId}),
     [navigation],
   );
 
   return (
-    <MapFrame
-      camera={camera}
-      topBar={
-        <>
-          <GpsPill />
-          <IconButton
-            variant="floating"
-            icon={Settings}
-            accessibilityLabel={t('map.settings')}
-            onPress={() => navigation.navigate('Settings')}
+    <>
+      <MapFrame
+        camera={camera}
+        topBar={
+          <>
+            <GpsPill />
+            <IconButton
+              variant="floating"
+              icon={Settings}
+              accessibilityLabel={t('map.settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </>
+        }
+        pills={
+          <PublicParcelStatus
+            status={publicParcels.status}
+            onRetry={publicParcels.retry}
           />
-        </>
-      }
-      panel={
-        <>
-          <LocationNotice />
-          <MeasureButtons />
-        </>
-      }
-      panelFooter={<ShortcutRow />}>
-      <OwnItemsLayer viewport={camera.viewport} onPress={openItem} />
-    </MapFrame>
+        }
+        panel={
+          <>
+            <LocationNotice />
+            <NextStepHint hasParcel={latestParcel !== undefined} />
+            <MeasureButtons />
+          </>
+        }
+        panelFooter={<ShortcutRow />}>
+        <PublicParcelLayer
+          parcels={publicParcels.parcels}
+          selectedId={selectedParcel?.id}
+          onPress={setSelectedParcel}
+        />
+        <OwnItemsLayer viewport={camera.viewport} onPress={openItem} />
+      </MapFrame>
+      <PublicParcelSheet
+        parcel={selectedParcel}
+        onClose={() => setSelectedParcel(null)}
+      />
+    </>
   );
 }

@@ -6,6 +6,8 @@ import {
   C,
   createCapturedVertex,
   createCircle,
+  createFix,
+  START_MS,
   createPoint,
   D,
 } from '../../test/fixtures';
@@ -13,6 +15,7 @@ import {calculateArea, calculateSegmentDistance} from '../geometry';
 import type {Stereo70Point} from '../stereo70';
 import {
   type CapturedVertex,
+  classifyTrackStep,
   countOvershootVertices,
   extendTrack,
   type TrackWindow,
@@ -96,11 +99,32 @@ describe('countOvershootVertices', () => {
     expect(countOvershootVertices([A, B, C, D, createPoint(-3, 2)])).toBe(1);
   });
 
+  it('counts a last vertex that repeats the first', () => {
+    expect(countOvershootVertices([A, B, C, D, createPoint(0.4, 0)])).toBe(1);
+  });
+
   it('is 0 for a valid ring', () => {
     expect(countOvershootVertices([A, B, C, D, createPoint(3, 0)])).toBe(0);
   });
 
   it('is 0 for a crossing far from the starting point', () => {
     expect(countOvershootVertices([A, B, D, C])).toBe(0);
+  });
+});
+
+describe('classifyTrackStep', () => {
+  it.each([
+    ['a walking step', 1.4, 1, false, 'continuous'],
+    ['a 100 m position error', 100, 1, false, 'jump'],
+    ['30 m without fixes', 30, 20, false, 'gap'],
+    ['a short interruption while walking', 6, 4, true, 'gap'],
+    ['a long interruption while standing', 1, 60, true, 'continuous'],
+  ])('classifies %s', (_, distanceM, durationS, wasInterrupted, expected) => {
+    const next = createFix(createPoint(0, distanceM), {
+      timestampMs: START_MS + durationS * 1000,
+    });
+    expect(classifyTrackStep(createFix(A), next, wasInterrupted)).toBe(
+      expected,
+    );
   });
 });

@@ -4,7 +4,9 @@ import {
   findPolygonError,
   type Ring,
 } from '../geometry';
+import {convertToStereo70} from '../stereo70';
 import type {CapturedVertex} from './capture';
+import type {GpsFix} from './fix';
 
 const MIN_STEP_M = 1;
 const MIN_TOLERANCE_M = 0.5;
@@ -13,6 +15,32 @@ const STEP_TO_ACCURACY_RATIO = 1 / 2;
 const TOLERANCE_TO_ACCURACY_RATIO = 1 / 6;
 /** How far past its starting point a walked loop can end and still be closed automatically. */
 const MAX_OVERSHOOT_M = 15;
+/** Faster than a tractor on a field road. */
+const MAX_SPEED_MPS = 15;
+const MIN_GAP_DURATION_MS = 5000;
+const MIN_GAP_LENGTH_M = 5;
+
+/**
+ * Classifies the step between two recordable fixes of a walk. A `jump` is a position error to skip.
+ * A `gap` is a distance covered while fixes were missing or the recording `wasInterrupted`.
+ */
+export function classifyTrackStep(
+  previous: GpsFix,
+  next: GpsFix,
+  wasInterrupted: boolean,
+): 'continuous' | 'gap' | 'jump' {
+  const distanceM = calculateDistance(
+    convertToStereo70(previous),
+    convertToStereo70(next),
+  );
+  const durationMs = next.timestampMs - previous.timestampMs;
+  if (wasInterrupted || durationMs > MIN_GAP_DURATION_MS) {
+    return distanceM > MIN_GAP_LENGTH_M ? 'gap' : 'continuous';
+  }
+  const maxDistanceM =
+    (MAX_SPEED_MPS * durationMs) / 1000 + previous.accuracyM + next.accuracyM;
+  return distanceM > maxDistanceM ? 'jump' : 'continuous';
+}
 
 /**
  * The samples since the last final vertex of a walked track. The first is that vertex, and the
@@ -71,19 +99,20 @@ export function extendTrack(
 }
 
 /**
- * A loop that is walked past its starting point crosses itself there. Returns the number of
- * trailing vertices near the first one whose removal makes `ring` valid, or 0.
+ * A walked loop ends on its first vertex, or passes it and crosses itself there. Returns the number
+ * of trailing vertices near the first one to remove for a valid ring without a repeat, or 0.
  */
 export function countOvershootVertices(ring: Ring): number {
-  if (findPolygonError(ring) !== 'edges_cross') {
-    return 0;
-  }
-  for (let length = ring.length - 1; length >= 3; length--) {
-    if (calculateDistance(ring[length]!, ring[0]!) > MAX_OVERSHOOT_M) {
-      break;
-    }
-    if (findPolygonError(ring.slice(0, length)) === null) {
+  for (let length = ring.length; length >= 3; length--) {
+    const closingDistanceM = calculateDistance(ring[length - 1]!, ring[0]!);
+    if (
+      closingDistanceM >= MIN_STEP_M &&
+      findPolygonError(ring.slice(0, length)) === null
+    ) {
       return ring.length - length;
+    }
+    if (closingDistanceM > MAX_OVERSHOOT_M) {
+      break;
     }
   }
   return 0;

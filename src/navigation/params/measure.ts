@@ -1,7 +1,8 @@
-type MeasureSource = {draftId?: string; itemId?: string} | undefined;
+/** Continues a draft or edits an item. With neither ID, a new measurement starts. */
+export type DraftParams = {draftId?: string; itemId?: string};
 
 export type MeasureParams = {
-  MeasurePoint: MeasureSource;
-  MeasureParcel: MeasureSource;
+  MeasurePoint: DraftParams | undefined;
+  MeasureParcel: DraftParams | undefined;
   ItemForm: {draftId: string} | {itemId: string};
 };

@@ -1,0 +1,124 @@
+import {expect, type Page} from '@playwright/test';
+
+import {
+  convertToLatLon,
+  type LatLon,
+  type Stereo70Point,
+} from '../../core/src/stereo70';
+import {getButton, getField, getText, tapButton} from '../support/phone';
+
+/** In the fields of Sânpetru, Brașov. */
+const DEFAULT_ORIGIN: Stereo70Point = {x70: 469_400, y70: 549_950};
+const RECORDING_DURATION_MS = 10_000;
+
+/** The position at an offset in Stereo 70 metres from `origin`. */
+export function getOffsetPosition(
+  northM: number,
+  eastM: number,
+  origin = DEFAULT_ORIGIN,
+): LatLon {
+  return convertToLatLon({x70: origin.x70 + northM, y70: origin.y70 + eastM});
+}
+
+/** The vertices of a 50 × 40 m rectangle whose south-west vertex is `origin`. */
+export function getRectangle(
+  origin = DEFAULT_ORIGIN,
+): [LatLon, LatLon, LatLon, LatLon] {
+  return [
+    getOffsetPosition(0, 0, origin),
+    getOffsetPosition(0, 50, origin),
+    getOffsetPosition(40, 50, origin),
+    getOffsetPosition(40, 0, origin),
+  ];
+}
+
+export function setPosition(page: Page, position: LatLon) {
+  return page.evaluate(value => window.device.setPosition(value), position);
+}
+
+export function getPagePoint(page: Page, position: LatLon) {
+  return page.evaluate(
+    value => window.device.map.getPagePoint(value),
+    position,
+  );
+}
+
+export async function tapMap(page: Page, position: LatLon) {
+  const {x, y} = await getPagePoint(page, position);
+  await page.mouse.click(x, y);
+}
+
+/** Stands at `position` and records it. It advances the page's clock instead of waiting 10 s. */
+export async function recordVertex(page: Page, position: LatLon) {
+  await page.clock.runFor(0);
+  await setPosition(page, position);
+  await tapButton(page, 'Record GPS');
+  await expect(getText(page, 'Stand still')).toBeVisible();
+  await page.clock.runFor(RECORDING_DURATION_MS);
+  await expect(getButton(page, 'Record GPS')).toBeVisible();
+}
+
+export interface ItemDetails {
+  name: string;
+  /** The chip's label, such as `Arable`. */
+  landUse?: string;
+  ownerNames?: string;
+  note?: string;
+  deedArea?: string;
+}
+
+/** Continues from a measuring screen through the details form to Item detail. */
+export async function saveMeasurement(
+  page: Page,
+  {name, landUse, ownerNames, note, deedArea}: ItemDetails,
+) {
+  await tapButton(page, 'Save');
+  await getField(page, 'Name').fill(name);
+  if (landUse) {
+    await page.getByRole('radio', {name: landUse}).click();
+  }
+  if (ownerNames) {
+    await getField(page, /^Owner names/).fill(ownerNames);
+  }
+  if (deedArea) {
+    await tapButton(page, /^Details from the deed/);
+    await getField(page, /^Area in the deed/).fill(deedArea);
+  }
+  if (note) {
+    await getField(page, /^Note/).fill(note);
+  }
+  await tapButton(page, /^Save (parcel|point)$/);
+}
+
+/** From the Map, opens Measure parcel and records `vertices` by GPS. */
+export async function recordParcel(
+  page: Page,
+  vertices: LatLon[] = getRectangle(),
+) {
+  await tapButton(page, 'Measure parcel');
+  for (const vertex of vertices) {
+    await recordVertex(page, vertex);
+  }
+}
+
+/** From the Map, records and saves a parcel. It ends on Item detail, with the publish invitation open. */
+export async function measureParcel(
+  page: Page,
+  {vertices, ...details}: ItemDetails & {vertices?: LatLon[]},
+) {
+  await recordParcel(page, vertices);
+  await saveMeasurement(page, details);
+}
+
+/** From the Map, records and saves a point. It ends on Item detail. */
+export async function measurePoint(
+  page: Page,
+  {
+    position = getOffsetPosition(0, 0),
+    ...details
+  }: ItemDetails & {position?: LatLon},
+) {
+  await tapButton(page, 'Measure point');
+  await recordVertex(page, position);
+  await saveMeasurement(page, details);
+}

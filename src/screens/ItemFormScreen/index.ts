@@ -1,0 +1,1 @@
+export {ItemFormScreen} from './ItemFormScreen';

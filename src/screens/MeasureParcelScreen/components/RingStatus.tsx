@@ -1,0 +1,83 @@
+import {isNarrowStrip} from '@hotar/core';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+
+import type {ParcelEditor} from '../useParcelEditor';
+import {AreaSummary} from './AreaSummary';
+
+const STEPS = ['first', 'second', 'third'] as const;
+
+/** The measurements of a valid ring; otherwise the next step, or the reason that Save is disabled. */
+export function RingStatus({editor}: {editor: ParcelEditor}) {
+  const {t} = useTranslation();
+  const {vertices, analysis, isCapturing} = editor;
+
+  if (analysis.error === null) {
+    return (
+      <>
+        <AreaSummary vertices={vertices} />
+        {!isCapturing && isNarrowStrip(vertices) && (
+          <AppText variant="secondary">
+            {t('measure.parcel.narrowStrip')}
+          </AppText>
+        )}
+      </>
+    );
+  }
+  if (editor.walk.status !== 'off') {
+    return (
+      <AppText variant="secondary">
+        {t('measure.walk.noArea', {count: vertices.length})}
+      </AppText>
+    );
+  }
+  const step = STEPS[vertices.length];
+  if (step) {
+    return (
+      <View className="min-h-[78px] gap-1">
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.1}>
+          {t(`measure.parcel.steps.${step}.title`)}
+        </AppText>
+        <AppText variant="secondary">
+          {t(`measure.parcel.steps.${step}.message`)}
+        </AppText>
+      </View>
+    );
+  }
+  if (analysis.error === 'edges_cross') {
+    return (
+      <View className="gap-2">
+        <Notice
+          tone="error"
+          title={t('measure.parcel.edgesCross')}
+          message={t(
+            analysis.reorderedVertices
+              ? 'measure.parcel.edgesCrossFixable'
+              : 'measure.parcel.edgesCrossHint',
+          )}
+        />
+        {analysis.reorderedVertices && !isCapturing && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={WandSparkles}
+            label={t('measure.parcel.fixOrder')}
+            onPress={editor.fixOrder}
+          />
+        )}
+      </View>
+    );
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={t('measure.parcel.noArea')}
+      message={t('measure.parcel.noAreaHint')}
+    />
+  );
+}

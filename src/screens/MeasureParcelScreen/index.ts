@@ -1,0 +1,1 @@
+export {MeasureParcelScreen} from './MeasureParcelScreen';

@@ -95,14 +95,12 @@ export const community = {
     empty: 'No experts for this filter.',
     emptyHint: 'Try another type or a neighbouring county.',
     showAllCounties: 'Show all counties',
-    savedResults: 'Showing the list saved on this phone.',
     phone: 'Phone',
     email: 'E-mail',
     call: 'Call',
-    sendEmail: 'Send e-mail',
-    callExpert: 'Call {{name}}',
     cannotOpen: 'No app on this phone can open it. {{value}} was copied.',
   },
+  outdatedList: 'These are the last results that were loaded.',
   moderation,
 };
 

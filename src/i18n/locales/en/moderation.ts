@@ -24,7 +24,7 @@ export const moderation = {
       reports: 'Hidden automatically',
       moderator: 'Hidden by a moderator',
     },
-    hiddenSince: 'Hidden {{time}}.',
+    hiddenSince: 'Hidden {{time}}',
     mapLabel: 'Map of the parcel in yellow, with public parcels around it',
     dismiss: 'Dismiss',
     dismissReport: 'Dismiss: {{reason}}',

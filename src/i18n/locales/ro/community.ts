@@ -100,14 +100,12 @@ export const community = {
     empty: 'Niciun expert pentru acest filtru.',
     emptyHint: 'Încearcă altă profesie sau un județ vecin.',
     showAllCounties: 'Arată toate județele',
-    savedResults: 'Vezi lista salvată pe acest telefon.',
     phone: 'Telefon',
     email: 'E-mail',
     call: 'Sună',
-    sendEmail: 'Trimite e-mail',
-    callExpert: 'Sună la {{name}}',
     cannotOpen: 'Telefonul nu are o aplicație potrivită. Am copiat {{value}}.',
   },
+  outdatedList: 'Vezi ultimele rezultate încărcate.',
   moderation,
 };
 

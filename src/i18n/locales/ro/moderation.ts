@@ -26,7 +26,7 @@ export const moderation = {
       reports: 'Ascunsă automat',
       moderator: 'Ascunsă de un moderator',
     },
-    hiddenSince: 'Ascunsă: {{time}}.',
+    hiddenSince: 'Ascunsă: {{time}}',
     mapLabel: 'Hartă cu parcela în galben și parcelele publice din jur',
     dismiss: 'Respinge',
     dismissReport: 'Respinge: {{reason}}',

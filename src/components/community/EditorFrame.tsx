@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {ModerationEditor} from '@/hooks/useModerationEditor';
+
+import {Button} from '../Button';
+import {DiscardChangesSheet} from '../modals/DiscardChangesSheet';
+import {ScreenFrame} from '../ScreenFrame';
+import {RequestErrorNotice} from './RequestErrorNotice';
+
+interface EditorFrameProps {
+  title: string;
+  editor: ModerationEditor;
+  children: ReactNode;
+}
+
+export function EditorFrame({title, editor, children}: EditorFrameProps) {
+  const {t} = useTranslation();
+
+  return (
+    <ScreenFrame
+      title={title}
+      footer={
+        <>
+          <RequestErrorNotice error={editor.error} />
+          <Button
+            label={t('common.save')}
+            isLoading={editor.isSaving}
+            onPress={editor.saveForm}
+          />
+        </>
+      }>
+      {children}
+      <DiscardChangesSheet guard={editor.leaveGuard} />
+    </ScreenFrame>
+  );
+}

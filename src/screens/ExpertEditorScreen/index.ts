@@ -1,0 +1,1 @@
+export {ExpertEditorScreen} from './ExpertEditorScreen';

@@ -1,0 +1,1 @@
+export {ModerationCaseScreen} from './ModerationCaseScreen';

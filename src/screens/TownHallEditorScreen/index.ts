@@ -1,0 +1,1 @@
+export {TownHallEditorScreen} from './TownHallEditorScreen';

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 /** A failure that the operator can correct. It is printed without a stack trace. */
 export class OperatorError extends Error {}
 
@@ -9,4 +11,9 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
     console.error(error instanceof OperatorError ? error.message : error);
     process.exit(1);
   }
+}
+
+/** Resolves against the directory where the operator typed the command; npm runs scripts in the package's. */
+export function resolveArgumentPath(argumentPath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '.', argumentPath);
 }

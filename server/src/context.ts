@@ -1,5 +1,9 @@
 import type {Config} from './config';
 import {createPool, type Pool} from './database/pool';
+import {
+  createDocumentRenderer,
+  type DocumentRenderer,
+} from './documents/documentRenderer';
 import {createLogger, type Logger} from './logger';
 import {createMailQueue, type MailQueue} from './mail/mailQueue';
 import {createMailSender, type SendMail} from './mail/mailSender';
@@ -13,6 +17,7 @@ export interface Context {
   pool: Pool;
   mailQueue: MailQueue;
   sendMail: SendMail;
+  documentRenderer: DocumentRenderer;
   /** Null on a server without routing tiles. */
   routeProvider: RouteProvider | null;
 }
@@ -34,6 +39,7 @@ export async function createContext(
   return {
     mailQueue,
     sendMail,
+    documentRenderer: createDocumentRenderer(),
     routeProvider,
     config,
     logger,
@@ -44,5 +50,6 @@ export async function createContext(
 
 export async function closeContext(context: Context): Promise<void> {
   await context.mailQueue.stop();
+  await context.documentRenderer.close();
   await context.pool.end();
 }

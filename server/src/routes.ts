@@ -2,6 +2,7 @@ import {accountRoutes} from './auth/accountRoutes';
 import {linkPageRoutes} from './auth/linkPageRoutes';
 import {authRoutes} from './auth/routes';
 import {cityRoutes} from './cities/routes';
+import {deliveryRoutes} from './deliveries/routes';
 import {expertRoutes} from './experts/routes';
 import {healthRoutes} from './health/routes';
 import type {Route} from './http/route';
@@ -23,6 +24,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...itemRoutes,
   ...cityRoutes,
+  ...deliveryRoutes,
   ...shareRoutes,
   ...submissionRoutes,
   ...documentRoutes,

@@ -93,7 +93,8 @@ function applyWrite(
   }
   changeSet.applyResolution(resolution);
   changeSet.recordWrites(id, [writeId, ...unacknowledgedWriteIds]);
-  return {id, status: resolution.status};
+  const isRestored = state.deletion && resolution.status === 'applied';
+  return {id, status: resolution.status, ...(isRestored && {isRestored})};
 }
 
 /** Applies the valid `inputs` in one transaction and returns one result for each input, in order. */

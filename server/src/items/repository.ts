@@ -1,4 +1,5 @@
 import {queryOne, type Queryable, type Transaction} from '../database/pool';
+import {formatTimestampColumn} from '../database/sql';
 import {ApiError} from '../http/errors';
 import {formatWkt} from './geometry';
 import type {Item, ItemDeletion} from './schemas';
@@ -10,10 +11,6 @@ export interface StoredItem extends Item {
 
 export interface StoredDeletion extends ItemDeletion {
   ownerId: string;
-}
-
-function formatTimestampColumn(column: string): string {
-  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 // The driver returns bigint as text, and a revision is exact as a double.

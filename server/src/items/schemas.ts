@@ -139,6 +139,10 @@ const writeResultSchema = z
     id: z.uuid(),
     status: z.enum(['applied', 'superseded', 'rejected']),
     code: errorCodeSchema.optional(),
+    isRestored: z
+      .boolean()
+      .optional()
+      .describe('The write prevailed over a deletion made on another phone.'),
     item: itemSchema
       .optional()
       .describe(

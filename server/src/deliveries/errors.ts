@@ -1,4 +1,4 @@
-import type {ErrorCatalog} from '../http/error-catalog';
+import type {ErrorCatalog} from '../http/errorCatalog';
 
 export const DELIVERY_ERRORS = {
   delivery_not_found: {
@@ -8,9 +8,5 @@ export const DELIVERY_ERRORS = {
   delivery_id_taken: {
     status: 409,
     message: 'id belongs to a delivery of another item or type.',
-  },
-  item_changed: {
-    status: 409,
-    message: 'writeId is not the current version of the item.',
   },
 } satisfies ErrorCatalog;

@@ -1,8 +1,8 @@
 import type {Language} from '@hotar/core';
 
 import {queryOne, type Queryable, type Transaction} from '../database/pool';
-import type {ItemSnapshot} from '../documents/item-snapshot';
-import type {MailQueue} from '../mail/mail-queue';
+import type {Item} from '../items/schemas';
+import type {MailQueue} from '../mail/mailQueue';
 import type {DeliveryFailureCode} from './schemas';
 
 export type MessageKind = 'share' | 'office' | 'applicant_copy' | 'pdf';
@@ -15,7 +15,7 @@ export interface PendingMessage {
   recipient: string;
   createdAt: Date;
   language: Language;
-  item: ItemSnapshot;
+  item: Item;
   userId: string;
   /** The account's current address and display name. */
   userEmail: string;

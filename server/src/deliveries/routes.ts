@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {runInTransaction} from '../database/pool';
 import {defineRoute} from '../http/route';
 import {idParamsSchema, uuidSchema} from '../http/schemas';
-import {lockUser} from './create-delivery';
+import {lockOwner} from '../items/revisions';
 import {getDelivery, listDeliveries} from './history';
 import {requeueFailedMessages} from './messages';
 import {deliverySchema} from './schemas';
@@ -32,7 +32,7 @@ export const deliveryRoutes = [
     response: deliverySchema,
     handler: ({context, user, params}) =>
       runInTransaction(context.pool, async transaction => {
-        await lockUser(transaction, user.id);
+        await lockOwner(transaction, user.id);
         const {id} = await getDelivery(transaction, user.id, params.id);
         await requeueFailedMessages(transaction, context.mailQueue, id);
         return getDelivery(transaction, user.id, id);

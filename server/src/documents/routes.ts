@@ -1,10 +1,11 @@
 import {createExportFileName} from '@hotar/core';
 import {z} from 'zod';
 
+import {consumeAttempt} from '../auth/rateLimits';
 import {languageOverrideSchema} from '../deliveries/schemas';
 import {defineRoute, RawResponse} from '../http/route';
 import {idParamsSchema} from '../http/schemas';
-import {getItemSnapshot} from './item-snapshot';
+import {getOwnedItem} from '../items/repository';
 
 export const documentRoutes = [
   defineRoute({
@@ -17,11 +18,12 @@ export const documentRoutes = [
     query: z.object({language: languageOverrideSchema}),
     responseContentType: 'application/pdf',
     async handler({context, user, params, query, language}) {
-      const item = await getItemSnapshot(context.pool, user.id, params.id);
+      const item = await getOwnedItem(context.pool, user.id, params.id);
+      await consumeAttempt(context, 'pdfDownloadByUser', user.id);
       const pdf = await context.documentRenderer.renderPdf({
+        type: 'item',
         item,
         language: query.language ?? language,
-        date: new Date(),
       });
       return new RawResponse(pdf, {
         headers: {

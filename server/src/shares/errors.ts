@@ -1,6 +1,6 @@
 import {LIMITS} from '@hotar/core';
 
-import type {ErrorCatalog} from '../http/error-catalog';
+import type {ErrorCatalog} from '../http/errorCatalog';
 
 export const SHARE_ERRORS = {
   share_limit_reached: {

@@ -1,6 +1,6 @@
 import {recipientsSchema, shareMessageSchema} from '@hotar/core';
 
-import {createDelivery} from '../deliveries/create-delivery';
+import {createDelivery} from '../deliveries/createDelivery';
 import {deliveryRequestSchema, deliverySchema} from '../deliveries/schemas';
 import {defineRoute} from '../http/route';
 import {idParamsSchema} from '../http/schemas';

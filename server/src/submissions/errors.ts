@@ -1,6 +1,6 @@
 import {LIMITS} from '@hotar/core';
 
-import type {ErrorCatalog} from '../http/error-catalog';
+import type {ErrorCatalog} from '../http/errorCatalog';
 
 export const SUBMISSION_ERRORS = {
   parcel_required: {

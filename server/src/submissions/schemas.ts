@@ -8,13 +8,13 @@ import {
 } from '@hotar/core';
 import {z} from 'zod';
 
+import {sirutaSchema} from '../cities/schemas';
 import {deliveryRequestSchema} from '../deliveries/schemas';
 import {timestampSchema} from '../http/schemas';
 
-const reviewedSirutaSchema = z
-  .string()
-  .max(10)
-  .describe('The city that the user reviewed.');
+const reviewedSirutaSchema = sirutaSchema.describe(
+  'The city that the user reviewed.',
+);
 
 export const submissionRequestSchema = deliveryRequestSchema
   .extend({

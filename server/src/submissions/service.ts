@@ -2,12 +2,12 @@ import {maskCnp, type Language} from '@hotar/core';
 
 import type {SessionUser} from '../auth/sessions';
 import type {Context} from '../context';
-import {createDelivery} from '../deliveries/create-delivery';
+import {createDelivery} from '../deliveries/createDelivery';
 import type {Delivery} from '../deliveries/schemas';
-import type {ItemSnapshot} from '../documents/item-snapshot';
+import type {Item} from '../items/schemas';
 import {ApiError} from '../http/errors';
 import {addWaiter, findOfficeEmail} from '../town-halls/repository';
-import {encryptCnp} from './cnp-encryption';
+import {encryptCnp} from './cnpEncryption';
 import type {PdfRequest, SubmissionRequest} from './schemas';
 
 interface RequestScope {
@@ -16,10 +16,7 @@ interface RequestScope {
   language: Language;
 }
 
-function checkParcel(
-  item: ItemSnapshot,
-  reviewedSiruta: string | undefined,
-): void {
+function checkParcel(item: Item, reviewedSiruta: string | undefined): void {
   if (item.kind !== 'parcel') {
     throw new ApiError('parcel_required');
   }

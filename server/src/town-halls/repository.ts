@@ -1,5 +1,6 @@
+import {findCity} from '../cities/repository';
 import type {Queryable, Transaction} from '../database/pool';
-import type {MailQueue} from '../mail/mail-queue';
+import type {MailQueue} from '../mail/mailQueue';
 
 export interface TownHallAddress {
   siruta: string;
@@ -11,12 +12,8 @@ export interface TownHallAddress {
 export async function findOfficeEmail(
   database: Queryable,
   siruta: string,
-): Promise<string | undefined> {
-  const {rows} = await database.query<{email: string}>(
-    'SELECT email FROM town_halls WHERE siruta = $1 AND is_confirmed',
-    [siruta],
-  );
-  return rows[0]?.email;
+): Promise<string | null> {
+  return (await findCity(database, siruta))?.officeEmail ?? null;
 }
 
 export async function addWaiter(

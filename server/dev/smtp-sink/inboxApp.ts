@@ -1,7 +1,7 @@
 import express, {type Express} from 'express';
 
-import type {CapturedMessage} from './captured-message';
-import {renderInboxPage} from './inbox-page';
+import type {CapturedMessage} from './capturedMessage';
+import {renderInboxPage} from './inboxPage';
 
 function serializeMessage(message: CapturedMessage) {
   return {

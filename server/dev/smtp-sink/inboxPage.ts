@@ -1,6 +1,6 @@
 import {Html, html} from '../../src/mail/html';
 import {PALETTE} from '../../src/mail/palette';
-import type {CapturedMessage} from './captured-message';
+import type {CapturedMessage} from './capturedMessage';
 
 const STYLE_SHEET = new Html(`<style>
   * { box-sizing: border-box; margin: 0 }

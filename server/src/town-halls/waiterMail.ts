@@ -1,7 +1,7 @@
 import {formatTownHallName, type Language} from '@hotar/core';
 
 import type {Context} from '../context';
-import {renderOfficeConfirmedMail} from '../mail/moderation-mails';
+import {renderOfficeConfirmedMail} from '../mail/moderationMails';
 
 export async function sendOfficeConfirmedMail(
   {pool, sendMail}: Context,

@@ -4,8 +4,8 @@ import {buffer} from 'node:stream/consumers';
 
 import {SMTPServer, type SMTPServerDataStream} from 'smtp-server';
 
-import {type CapturedMessage, parseCapturedMessage} from './captured-message';
-import {createInboxApp} from './inbox-app';
+import {type CapturedMessage, parseCapturedMessage} from './capturedMessage';
+import {createInboxApp} from './inboxApp';
 
 const HOST = '127.0.0.1';
 const MAX_MESSAGE_COUNT = 2000;

@@ -1,4 +1,4 @@
-import type {MailBlock, MailContent} from './mail-content';
+import type {MailBlock, MailContent} from './mailContent';
 
 function renderTable(rows: string[][]): string {
   const columnWidths: number[] = [];

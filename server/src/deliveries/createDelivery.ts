@@ -3,8 +3,10 @@ import {LIMITS, type Language} from '@hotar/core';
 import type {SessionUser} from '../auth/sessions';
 import type {Context} from '../context';
 import {queryOne, runInTransaction, type Transaction} from '../database/pool';
-import {getItemSnapshot, type ItemSnapshot} from '../documents/item-snapshot';
 import {ApiError, type ErrorCode} from '../http/errors';
+import {getOwnedItem} from '../items/repository';
+import {lockOwner} from '../items/revisions';
+import type {Item} from '../items/schemas';
 import {findDelivery, getDelivery} from './history';
 import {enqueueMessage, type MessageKind} from './messages';
 import type {Delivery, DeliveryType} from './schemas';
@@ -55,20 +57,6 @@ const TYPE_RULES: Record<DeliveryType, TypeRules> = {
   },
 };
 
-/** Serializes a user's deliveries with each other, with item writes and with account deletion. */
-export async function lockUser(
-  transaction: Transaction,
-  userId: string,
-): Promise<void> {
-  const {rowCount} = await transaction.query(
-    'SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE',
-    [userId],
-  );
-  if (rowCount === 0) {
-    throw new ApiError('account_deleted');
-  }
-}
-
 async function checkDailyLimit(
   transaction: Transaction,
   {type, user, itemId}: DeliveryRequest,
@@ -96,7 +84,7 @@ async function checkDailyLimit(
 async function insertDelivery(
   transaction: Transaction,
   {id, type, user, language}: DeliveryRequest,
-  item: ItemSnapshot,
+  item: Item,
   {message, applicant, cnp, consent}: DeliveryDetails,
 ): Promise<void> {
   const city = type === 'submission' ? item : undefined;
@@ -147,19 +135,19 @@ export function createDelivery(
   {pool, mailQueue}: Context,
   request: DeliveryRequest,
   getDetails: (
-    item: ItemSnapshot,
+    item: Item,
     transaction: Transaction,
   ) => DeliveryDetails | Promise<DeliveryDetails>,
 ): Promise<Delivery> {
   const {id, type, user, itemId, writeId} = request;
   return runInTransaction(pool, async transaction => {
-    await lockUser(transaction, user.id);
+    await lockOwner(transaction, user.id);
     const storedDelivery = await findDelivery(transaction, user.id, id);
     if (storedDelivery?.itemId === itemId && storedDelivery.type === type) {
       return storedDelivery;
     }
 
-    const item = await getItemSnapshot(transaction, user.id, itemId);
+    const item = await getOwnedItem(transaction, user.id, itemId);
     if (item.writeId !== writeId) {
       throw new ApiError('item_changed');
     }

@@ -1,9 +1,9 @@
 import {convertToSingleLine} from '@hotar/core';
 
-import type {MailContent} from './mail-content';
-import type {MailMessage} from './mail-sender';
-import {renderMailHtml} from './render-html';
-import {renderMailText} from './render-text';
+import type {MailContent} from './mailContent';
+import type {MailMessage} from './mailSender';
+import {renderMailHtml} from './renderHtml';
+import {renderMailText} from './renderText';
 
 export function renderMail(to: string, content: MailContent): MailMessage {
   return {

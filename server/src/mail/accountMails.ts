@@ -1,7 +1,7 @@
 import type {Language} from '@hotar/core';
 
-import type {MailMessage} from './mail-sender';
-import {renderMail} from './render-mail';
+import type {MailMessage} from './mailSender';
+import {renderMail} from './renderMail';
 
 interface LinkMailInput {
   to: string;

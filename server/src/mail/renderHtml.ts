@@ -1,7 +1,7 @@
 import type {Fact} from '@hotar/core';
 
 import {type Html, html} from './html';
-import type {MailBlock, MailContent} from './mail-content';
+import type {MailBlock, MailContent} from './mailContent';
 import {PALETTE} from './palette';
 
 // Mail clients drop style sheets and flexbox, hence tables and inline styles.

@@ -2,8 +2,8 @@ import {formatParcelId, type Language} from '@hotar/core';
 
 import type {Context} from '../context';
 import type {Transaction} from '../database/pool';
-import type {MailQueue} from './mail-queue';
-import {renderParcelHiddenMail} from './moderation-mails';
+import type {MailQueue} from './mailQueue';
+import {renderParcelHiddenMail} from './moderationMails';
 
 /** One job per moderator, so that a retry repeats no other moderator's mail. */
 export async function enqueueParcelHiddenMail(

@@ -4,7 +4,7 @@ import type {Pool, PoolClient} from 'pg';
 import PgBoss from 'pg-boss';
 import type {Logger} from 'pino';
 
-import {MailSendError} from './mail-sender';
+import {MailSendError} from './mailSender';
 
 export type MailJobType =
   | 'magic_link'

@@ -1,0 +1,105 @@
+import {PALETTE} from '../../mail/palette';
+import type {Inventory} from '../inventory';
+import {
+  applyTextStyle,
+  CONTENT_WIDTH,
+  drawRule,
+  getRemainingHeight,
+  MARGINS,
+  reserveHeight,
+  writeParagraph,
+  type Pdf,
+} from './page';
+
+const HEADING_HEIGHT = 19;
+const HEADER_HEIGHT = 17;
+const ROW_HEIGHT = 14;
+const CELL_PADDING = 6;
+const HEADER_STYLE = {fontSize: 7.5, isBold: true};
+const ROW_STYLE = {fontSize: 8};
+/** Tabular figures align the digits of a column. */
+const CELL_OPTIONS: PDFKit.Mixins.TextOptions = {
+  lineBreak: false,
+  baseline: 'middle',
+  features: ['tnum'],
+};
+
+export function calculateInventoryHeight({rows}: Inventory): number {
+  return HEADING_HEIGHT + HEADER_HEIGHT + rows.length * ROW_HEIGHT;
+}
+
+/** Gives each column its widest text plus an equal share of the spare width. */
+function calculateRightEdges(pdf: Pdf, {header, rows}: Inventory): number[] {
+  const widths = header.map((label, index) => {
+    const cells = rows.map(row => row[index] ?? '');
+    const longestCell = cells.reduce((longest, cell) =>
+      cell.length > longest.length ? cell : longest,
+    );
+    return Math.max(
+      applyTextStyle(pdf, HEADER_STYLE).widthOfString(label),
+      applyTextStyle(pdf, ROW_STYLE).widthOfString(longestCell, CELL_OPTIONS),
+    );
+  });
+  const spareWidth =
+    CONTENT_WIDTH -
+    2 * CELL_PADDING -
+    widths.reduce((sum, width) => sum + width);
+  const gap = spareWidth / (widths.length - 1);
+  let edge = MARGINS.left + CELL_PADDING - gap;
+  return widths.map(width => (edge += gap + width));
+}
+
+/** Continues over as many pages as needed and repeats the header on each. */
+export function writeInventorySection(
+  pdf: Pdf,
+  title: string,
+  inventory: Inventory,
+): void {
+  const rightEdges = calculateRightEdges(pdf, inventory);
+
+  function writeRow(
+    cells: string[],
+    height: number,
+    style: typeof ROW_STYLE,
+    background: string,
+  ) {
+    const top = pdf.y;
+    pdf.rect(MARGINS.left, top, CONTENT_WIDTH, height).fill(background);
+    applyTextStyle(pdf, style);
+    rightEdges.forEach((rightEdge, index) => {
+      const cell = cells[index] ?? '';
+      pdf.text(
+        cell,
+        rightEdge - pdf.widthOfString(cell, CELL_OPTIONS),
+        top + height / 2,
+        CELL_OPTIONS,
+      );
+    });
+    pdf.y = top + height;
+  }
+
+  const writeHeader = () =>
+    writeRow(inventory.header, HEADER_HEIGHT, HEADER_STYLE, PALETTE.brandTint);
+
+  reserveHeight(
+    pdf,
+    calculateInventoryHeight({...inventory, rows: inventory.rows.slice(0, 3)}),
+  );
+  const headingY = pdf.y;
+  writeParagraph(pdf, title, {fontSize: 11, isBold: true});
+  pdf.y = headingY + HEADING_HEIGHT;
+  writeHeader();
+  inventory.rows.forEach((row, index) => {
+    if (getRemainingHeight(pdf) < ROW_HEIGHT) {
+      pdf.addPage();
+      writeHeader();
+    }
+    writeRow(
+      row,
+      ROW_HEIGHT,
+      ROW_STYLE,
+      index % 2 ? PALETTE.background : PALETTE.white,
+    );
+  });
+  drawRule(pdf, pdf.y, PALETTE.strongBorder);
+}

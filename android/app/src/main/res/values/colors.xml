@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0B63D6</color>
+</resources>

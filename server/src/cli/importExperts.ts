@@ -1,4 +1,4 @@
-import {OperatorError} from '../command';
+import {OperatorError, resolveArgumentPath} from '../command';
 import {runDatabaseCommand} from '../database/command';
 import {importExperts} from '../experts/importExperts';
 
@@ -10,6 +10,9 @@ await runDatabaseCommand(async pool => {
     );
   }
   console.log(`Importing ${filePath}`);
-  const {addedCount, updatedCount} = await importExperts(pool, filePath);
+  const {addedCount, updatedCount} = await importExperts(
+    pool,
+    resolveArgumentPath(filePath),
+  );
   console.log(`Added ${addedCount} experts and updated ${updatedCount}.`);
 });

@@ -48,7 +48,7 @@ export interface FakeServicesOptions {
 export interface FakeDevice extends DeviceStore, LocationControls {
   log: DeviceLog;
   /** Changes the permission in the system settings, leaving and re-entering the app. */
-  changePermission(permission: LocationPermissionStatus): void;
+  changePermission(permission: LocationPermissionStatus): Promise<void>;
   /** Delivers an incoming link. */
   openLink(url: string): void;
   setNextPickedFile(file: PickableFile): void;
@@ -146,8 +146,10 @@ export function createFakeServices({
       ...fakeLocation.controls,
       log,
       map: headlessMap.controls,
-      changePermission(permission) {
+      async changePermission(permission) {
         store.setState({isForeground: false});
+        // React would batch both changes into none.
+        await Promise.resolve();
         store.setState({permission, isForeground: true});
       },
       openLink: incomingLinks.emit,

@@ -12,6 +12,8 @@ import {readLanguageCode} from './locale';
 /** The phone's root component: it opens the services, then renders `App` with them. */
 export function createRootComponent(App: ComponentType<{services: Services}>) {
   const crashReporter = createCrashReporter(__DEV__);
+  // The recovery screen can appear before the app has applied its language.
+  i18n.changeLanguage(toLanguage(readLanguageCode()));
   // Android remounts the root when it recreates the activity; the services stay.
   let servicesPromise: Promise<Services> | undefined;
 
@@ -25,7 +27,6 @@ export function createRootComponent(App: ComponentType<{services: Services}>) {
         servicesPromise = undefined;
         crashReporter.recordError(error);
         console.error('Cannot open the device services', error);
-        i18n.changeLanguage(toLanguage(readLanguageCode()));
         setHasFailed(true);
       });
     }, []);

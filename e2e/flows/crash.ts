@@ -1,0 +1,19 @@
+import type {Page} from '@playwright/test';
+
+import {getButton, getText, setDeviceState} from '../support/phone';
+
+/** Makes the map throw once, as it redraws its imagery. */
+export async function crashApp(page: Page) {
+  await getButton(page, 'My items').waitFor();
+  await page.waitForFunction(() => window.device.map.isReady());
+  await setDeviceState(page, {isAirplaneMode: true});
+  await page.evaluate(() => {
+    const {getContext} = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = () => {
+      HTMLCanvasElement.prototype.getContext = getContext;
+      throw new Error('Injected canvas failure');
+    };
+  });
+  await setDeviceState(page, {isAirplaneMode: false});
+  await getText(page, 'Something went wrong').waitFor();
+}

@@ -16,11 +16,17 @@ export type ApiClient = Client;
 export interface ApiClientOptions {
   baseUrl: string;
   adapter: AxiosAdapter;
+  /** The language of the mail that a request causes. */
+  getLanguage(): string;
   getToken(): Promise<string | null>;
   /** Called for each 401, with the token that the request carried. */
   onUnauthorized(code: ReasonCode, token: string | null): void;
   /** Cancels every running and later request of the client. */
   signal?: AbortSignal;
+}
+
+export function formatBearerHeader(token: string): string {
+  return BEARER_PREFIX + token;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -34,9 +40,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   });
 
   instance.interceptors.request.use(async config => {
+    config.headers.set('Accept-Language', options.getLanguage());
     const token = await options.getToken();
     if (token) {
-      config.headers.setAuthorization(BEARER_PREFIX + token);
+      config.headers.setAuthorization(formatBearerHeader(token));
     }
     return config;
   });

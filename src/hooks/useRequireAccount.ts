@@ -1,17 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import {useCallback} from 'react';
 
 import {actionAfterSignInAtom} from '@/atoms/signIn';
 
 import {useRuntime} from './useRuntime';
+import {useStackNavigation} from './useStackNavigation';
 
 /**
  * Returns a function that runs `action` at once when signed in. Otherwise it
  * opens the SignIn screen, which returns here and runs `action` on success.
  */
 export function useRequireAccount(): (action: () => void) => void {
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
   const {session} = useRuntime();
   const setActionAfterSignIn = useSetAtom(actionAfterSignInAtom);
 

@@ -8,6 +8,7 @@ import {useAtomValue} from 'jotai';
 import type {ComponentType} from 'react';
 
 import {hasSeenIntroAtom} from '@/atoms/intro';
+import {AccountPrompts} from '@/components/account/AccountPrompts';
 import {colors} from '@/constants/theme';
 
 import type {RouteParams} from './routeParams';
@@ -57,6 +58,7 @@ export function Navigation() {
           />
         ))}
       </Stack.Navigator>
+      <AccountPrompts />
     </NavigationContainer>
   );
 }

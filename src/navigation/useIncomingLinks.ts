@@ -3,10 +3,10 @@ import {useEffect, useState} from 'react';
 
 import {useServices} from '@/services';
 
-import {parseSignInLink} from './parseSignInLink';
+import {parseAppLink} from './parseAppLink';
 import type {RouteParams} from './routeParams';
 
-/** Opens a sign-in link on top of the current screen, so no work in progress is lost. */
+/** Opens a mailed link on top of the current screen, so no work in progress is lost. */
 export function useIncomingLinks() {
   const {links} = useServices();
   const navigationRef = useNavigationContainerRef<RouteParams>();
@@ -17,9 +17,9 @@ export function useIncomingLinks() {
       return;
     }
     const openLink = (url: string | null) => {
-      const token = url && parseSignInLink(url);
-      if (token) {
-        navigationRef.navigate('SignIn', {token});
+      const link = url && parseAppLink(url);
+      if (link) {
+        navigationRef.navigate(link.routeName, {token: link.token});
       }
     };
     links.getInitialUrl().then(openLink);

@@ -3,12 +3,26 @@ import type {Services} from '@/services';
 
 import {openAccountData, type AccountData} from './accountData';
 import {ConflictLog} from './conflictLog';
+import {DeliveryLog} from './deliveryLog';
 import {createHttpItemTransport} from './httpItemTransport';
 import {ItemStore} from './itemStore';
+import {Outbox} from './outbox';
+import {postOutboxEntry} from './outboxEntry';
 import type {SessionStore} from './session';
 import {SyncEngine} from './syncEngine';
 
 export {ANONYMOUS_ACCOUNT_ID} from './accountData';
+
+export type RuntimeServices = Pick<
+  Services,
+  | 'appState'
+  | 'config'
+  | 'crashReporter'
+  | 'encryptedStorage'
+  | 'network'
+  | 'storage'
+  | 'tokenStorage'
+>;
 
 /** The open account: its data, and what syncs it. */
 export interface Account extends AccountData {
@@ -17,14 +31,16 @@ export interface Account extends AccountData {
   /** Sends only this account's token: `close` cancels all of its requests. */
   api: ApiClient;
   conflicts: ConflictLog;
+  deliveryLog: DeliveryLog;
   items: ItemStore;
+  outbox: Outbox;
   sync: SyncEngine;
   close(): void;
 }
 
 export interface AccountOptions {
   id: string;
-  services: Services;
+  services: RuntimeServices;
   session: SessionStore;
   createApi(signal: AbortSignal): ApiClient;
   getNowMs?: () => number;
@@ -36,11 +52,12 @@ export function openAccount(options: AccountOptions): Account {
   const api = options.createApi(abortController.signal);
   const data = openAccountData(services, id);
   const items = new ItemStore(data.records, options.getNowMs);
-  const conflicts = new ConflictLog(data.storage);
+  const conflicts = new ConflictLog(data.syncStorage);
   const sync = new SyncEngine({
     ...services,
     context: {
-      ...data,
+      records: data.records,
+      storage: data.syncStorage,
       conflicts,
       items,
       transport: createHttpItemTransport(api),
@@ -48,13 +65,24 @@ export function openAccount(options: AccountOptions): Account {
     isAuthorized: () =>
       !abortController.signal.aborted && session.get().status === 'signedIn',
   });
+  const deliveryLog = new DeliveryLog(data.encryptedStorage);
+  const outbox = new Outbox({
+    encryptedStorage: data.encryptedStorage,
+    items,
+    deliveryLog,
+    postEntry: entry => postOutboxEntry(api, entry),
+    requestSync: () => sync.requestSync(),
+  });
+  sync.addTask(() => outbox.flush());
 
   return {
     ...data,
     id,
     api,
     conflicts,
+    deliveryLog,
     items,
+    outbox,
     sync,
     close() {
       sync.stop();

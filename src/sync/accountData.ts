@@ -1,6 +1,9 @@
 import type {Services} from '@/services';
 
+import {ConflictLog} from './conflictLog';
+import type {Item} from './item';
 import type {ItemRecord} from './itemRecord';
+import {addKeyList} from './keyList';
 import {RecordTable} from './recordTable';
 import {JsonStorage} from './storage';
 
@@ -8,15 +11,16 @@ import {JsonStorage} from './storage';
 export const ANONYMOUS_ACCOUNT_ID = 'anonymous';
 
 const DRAFT_KEY_PREFIX = 'draft';
-/** These keys describe one account's items and are never copied as they are. */
-const ITEM_STORE_KEY_PATTERN = /^(item|index|sync)\//;
 
 export type StorageServices = Pick<Services, 'encryptedStorage' | 'storage'>;
 
 /** Everything that the phone stores for one account. */
 export interface AccountData {
+  /** Drafts, caches and other values. They move with the items. */
   storage: JsonStorage;
   encryptedStorage: JsonStorage;
+  /** The item records, their indexes and the state of sync. */
+  syncStorage: JsonStorage;
   records: RecordTable;
 }
 
@@ -25,17 +29,15 @@ export function openAccountData(
   services: StorageServices,
   accountId: string,
 ): AccountData {
-  const keyPrefix = `account/${accountId}/`;
-  const storage = new JsonStorage(services.storage, keyPrefix);
+  const keyPrefix = getKeyPrefix(accountId);
+  const listedStorage = addKeyList(services.storage, `${keyPrefix}value-keys`);
+  const syncStorage = new JsonStorage(services.storage, `${keyPrefix}sync/`);
   return {
-    storage,
+    storage: new JsonStorage(listedStorage, `${keyPrefix}value/`),
     encryptedStorage: new JsonStorage(services.encryptedStorage, keyPrefix),
-    records: new RecordTable(storage),
+    syncStorage,
+    records: new RecordTable(syncStorage),
   };
-}
-
-export function countUnsyncedItems({records}: AccountData): number {
-  return records.listPending().filter(({item}) => item).length;
 }
 
 export function countDrafts({storage}: AccountData): number {
@@ -64,22 +66,32 @@ export function moveAccountData(
 /** Erases all but the measurements that exist only on this phone. */
 export function eraseSyncedData(data: AccountData): void {
   data.encryptedStorage.clear();
+  new ConflictLog(data.syncStorage).clear();
   for (const {id, item, pendingWrite} of data.records.listAll()) {
     if (!item || !pendingWrite) {
       data.records.remove(id);
     }
   }
-  listValueKeys(data.storage)
+  data.storage
+    .listKeys()
     .filter(key => !key.startsWith(DRAFT_KEY_PREFIX))
     .forEach(key => data.storage.remove(key));
 }
 
-export function eraseAccountData(data: AccountData): void {
-  data.encryptedStorage.clear();
-  data.storage.clear();
+export function eraseAccountData(
+  services: StorageServices,
+  accountId: string,
+): void {
+  for (const storage of [services.encryptedStorage, services.storage]) {
+    new JsonStorage(storage, getKeyPrefix(accountId)).clear();
+  }
 }
 
-function createUnsentRecord(item: NonNullable<ItemRecord['item']>): ItemRecord {
+function getKeyPrefix(accountId: string): string {
+  return `account/${accountId}/`;
+}
+
+function createUnsentRecord(item: Item): ItemRecord {
   return {
     id: item.id,
     item: {...item, hidden: false, hiddenReason: null, conflictOfId: null},
@@ -94,13 +106,9 @@ function createUnsentRecord(item: NonNullable<ItemRecord['item']>): ItemRecord {
   };
 }
 
-function listValueKeys(storage: JsonStorage): string[] {
-  return storage.listKeys().filter(key => !ITEM_STORE_KEY_PATTERN.test(key));
-}
-
 function moveValues(source: JsonStorage, target: JsonStorage): void {
-  const targetKeys = new Set(listValueKeys(target));
-  for (const key of listValueKeys(source)) {
+  const targetKeys = new Set(target.listKeys());
+  for (const key of source.listKeys()) {
     const value = source.read(key);
     if (value !== undefined && !targetKeys.has(key)) {
       target.write(key, value);

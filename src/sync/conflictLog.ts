@@ -1,7 +1,7 @@
 import {ObservableValue, type Observable} from './observable';
 import type {JsonStorage} from './storage';
 
-const STORAGE_KEY = 'sync/conflicts';
+const STORAGE_KEY = 'conflicts';
 
 export interface ConflictNotice {
   /**

@@ -95,6 +95,6 @@ export function buildItem(
     isCityPicked: previous?.isCityPicked ?? false,
     hidden: previous?.hidden ?? false,
     hiddenReason: previous?.hiddenReason ?? null,
-    conflictOfId: previous?.conflictOfId ?? null,
+    conflictOfId: null,
   };
 }

@@ -74,9 +74,8 @@ export class ItemStore {
     return this.getLocalItem(this.records.getLatestParcel());
   }
 
-  /** The number of saved items that the server does not have yet. */
   countPending(): number {
-    return this.records.listPending().filter(({item}) => item).length;
+    return this.records.countPendingItems();
   }
 
   /** With the `id` of a stored item, saves a new version of that item. */

@@ -1,7 +1,7 @@
 import type {Item} from './item';
 import type {SyncContext} from './syncContext';
 
-const STATE_KEY = 'sync/pull';
+const STATE_KEY = 'pull';
 
 interface PullState {
   cursor?: string;

@@ -62,6 +62,11 @@ export class RecordTable {
       .filter(isPendingRecord);
   }
 
+  /** The number of saved items that the server does not have yet. */
+  countPendingItems(): number {
+    return this.listPending().filter(({item}) => item).length;
+  }
+
   listInBounds(bounds: LatLonBounds, limit: number): ItemRecord[] {
     const records = new Set<ItemRecord>();
     for (const id of this.spatialIndex.findIds(bounds)) {

@@ -1,12 +1,16 @@
-import {createApiClient, type ApiClient} from '@/api/client';
+import {
+  createApiClient,
+  formatBearerHeader,
+  type ApiClient,
+} from '@/api/client';
 import type {ReasonCode} from '@/api/reasonCode';
-import type {Services} from '@/services';
+import {deleteAccount, logOut} from '@/generated';
+import {i18n} from '@/i18n/i18n';
 
-import {openAccount, type Account} from './account';
+import {openAccount, type Account, type RuntimeServices} from './account';
 import {
   ANONYMOUS_ACCOUNT_ID,
   countDrafts,
-  countUnsyncedItems,
   eraseAccountData,
   eraseSyncedData,
   moveAccountData,
@@ -29,7 +33,7 @@ export interface RuntimeOptions {
 }
 
 export function createRuntime(
-  services: Services,
+  services: RuntimeServices,
   options: RuntimeOptions = {},
 ): Runtime {
   return new Runtime(services, options);
@@ -47,7 +51,7 @@ export class Runtime {
   private isStarted = false;
 
   constructor(
-    private readonly services: Services,
+    private readonly services: RuntimeServices,
     private readonly options: RuntimeOptions,
   ) {
     this.deviceStorage = new JsonStorage(services.storage, 'device/');
@@ -94,13 +98,20 @@ export class Runtime {
   }
 
   /** The account's data stays on the phone, closed, until it signs in again. */
-  signOut(): void {
+  async signOut(): Promise<void> {
+    const token = await this.session.getToken();
     this.session.end();
     this.setPrompt(null);
+    if (token) {
+      const headers = {Authorization: formatBearerHeader(token)};
+      logOut({client: this.api, headers}).catch(() => {
+        // The token is gone from the phone, and it expires on the server.
+      });
+    }
   }
 
   countAnonymousItems(): number {
-    return countUnsyncedItems(this.openData(ANONYMOUS_ACCOUNT_ID));
+    return this.openData(ANONYMOUS_ACCOUNT_ID).records.countPendingItems();
   }
 
   offerAnonymousItems(): void {
@@ -114,13 +125,11 @@ export class Runtime {
     this.setPrompt(null);
   }
 
-  /** Call after the server has deleted the account at this phone's request. */
-  eraseAccount(accountId: string): void {
-    eraseAccountData(this.openData(accountId));
-    if (this.getSessionAccountId() === accountId) {
-      this.session.end();
-    }
-    this.setPrompt(null);
+  /** Deletes the account on the server, and then its data on this phone. */
+  async deleteAccount(): Promise<void> {
+    const {id} = this.account.get();
+    await deleteAccount({client: this.api});
+    this.eraseAccount(id);
   }
 
   resolveDeletedAccount({
@@ -141,6 +150,14 @@ export class Runtime {
       }
     }
     this.eraseAccount(prompt.accountId);
+  }
+
+  private eraseAccount(accountId: string): void {
+    eraseAccountData(this.services, accountId);
+    if (this.getSessionAccountId() === accountId) {
+      this.session.end();
+    }
+    this.setPrompt(null);
   }
 
   private moveAnonymousData(): void {
@@ -170,13 +187,17 @@ export class Runtime {
     this.setPrompt({
       type: 'accountDeleted',
       accountId: account.id,
-      unsyncedCount: countUnsyncedItems(account) + countDrafts(account),
+      unsyncedCount: account.records.countPendingItems() + countDrafts(account),
     });
     this.session.end();
   }
 
   private setPrompt(prompt: AccountPrompt | null): void {
-    this.deviceStorage.write(PROMPT_KEY, prompt);
+    if (prompt) {
+      this.deviceStorage.write(PROMPT_KEY, prompt);
+    } else {
+      this.deviceStorage.remove(PROMPT_KEY);
+    }
     this.prompt.set(prompt);
   }
 
@@ -211,6 +232,7 @@ export class Runtime {
     return createApiClient({
       baseUrl: this.services.config.apiUrl,
       adapter: this.services.network.httpAdapter,
+      getLanguage: () => i18n.language,
       getToken: () => this.session.getToken(),
       onUnauthorized: (code, token) => this.handleUnauthorized(code, token),
       signal,

@@ -68,7 +68,7 @@ export class SessionStore implements Observable<Session> {
   /** Ignores a late response that describes another user. */
   updateUser(user: User): void {
     const session = this.get();
-    if (session.user?.id === user.id) {
+    if (session.status !== 'anonymous' && session.user.id === user.id) {
       this.commit({status: session.status, user}, this.token);
     }
   }

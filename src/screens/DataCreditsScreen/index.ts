@@ -1,0 +1,1 @@
+export {DataCreditsScreen} from './DataCreditsScreen';

@@ -6,6 +6,8 @@ import Svg, {Polygon, Polyline} from 'react-native-svg';
 
 import {colors} from '@/constants/theme';
 
+import {mergeClasses} from './mergeClasses';
+
 /** The share of the thumbnail's side that the shape spans. */
 const SHAPE_RATIO = 0.62;
 
@@ -29,17 +31,22 @@ interface ShapeThumbnailProps {
   /** An open ring. Fewer than two points draw a pin. */
   points: readonly Stereo70Point[];
   size?: number;
+  className?: string;
 }
 
 export const ShapeThumbnail = memo(function ShapeThumbnail({
   points,
   size = 56,
+  className,
 }: ShapeThumbnailProps) {
   const Shape = points.length > 2 ? Polygon : Polyline;
   return (
     <View
       aria-hidden
-      className="items-center justify-center rounded-xl bg-gray-10"
+      className={mergeClasses(
+        'items-center justify-center rounded-xl bg-gray-10',
+        className,
+      )}
       style={{width: size, height: size}}>
       {points.length < 2 ? (
         <MapPin size={size * 0.42} color={colors.brand[50]} />

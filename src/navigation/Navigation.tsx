@@ -9,6 +9,7 @@ import type {ComponentType} from 'react';
 
 import {hasSeenIntroAtom} from '@/atoms/intro';
 import {AccountPrompts} from '@/components/account/AccountPrompts';
+import {CityListPrefetcher} from '@/components/CityListPrefetcher';
 import {colors} from '@/constants/theme';
 
 import type {RouteParams} from './routeParams';
@@ -59,6 +60,7 @@ export function Navigation() {
         ))}
       </Stack.Navigator>
       <AccountPrompts />
+      <CityListPrefetcher />
     </NavigationContainer>
   );
 }

@@ -1,9 +1,10 @@
 import {account, accountErrors} from './account';
 import {common, commonErrors} from './common';
 import {community, communityErrors} from './community';
+import {delivery, deliveryErrors} from './delivery';
 import {device, deviceErrors} from './device';
 import {find, findErrors} from './find';
-import {items, itemsErrors} from './items';
+import {items} from './items';
 import {map, mapErrors} from './map';
 import {measure, measureErrors} from './measure';
 
@@ -13,6 +14,7 @@ export const en = {
   measure,
   account,
   items,
+  delivery,
   find,
   community,
   device,
@@ -21,7 +23,7 @@ export const en = {
     ...mapErrors,
     ...measureErrors,
     ...accountErrors,
-    ...itemsErrors,
+    ...deliveryErrors,
     ...findErrors,
     ...communityErrors,
     ...deviceErrors,

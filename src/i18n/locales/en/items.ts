@@ -1,3 +1,138 @@
-export const items = {};
-
-export const itemsErrors = {};
+export const items = {
+  kind: {parcel: 'Parcel', point: 'Point'},
+  visibility: {private: 'Private', public: 'Public', hidden: 'Hidden'},
+  conflictCopy: 'Conflict copy',
+  field: {
+    ownerNames: 'Owners',
+    blockNumber: 'Block (tarla)',
+    plotNumber: 'Plot (parcelă)',
+    cadastralNumber: 'Cadastral number',
+    note: 'Note',
+  },
+  syncState: {
+    all: 'Any state',
+    local: 'On this phone',
+    syncing: 'Syncing',
+    synced: 'Synced',
+    error: 'Sync failed',
+  },
+  syncStateHint: {
+    local: 'Not saved in your account yet',
+    syncing: 'Being saved in your account now',
+    synced: 'Safe in your account',
+    error: 'Still on this phone, and needs your attention',
+  },
+  sync: {
+    failed: 'Sync failed. Nothing is lost.',
+    signedOut:
+      'Your measurements are only on this phone. Sign in to keep them safe.',
+    expired: 'Sync has stopped. Sign in again to continue.',
+    offline: 'Offline. You can still measure.',
+    offlineWaiting_one: 'Offline. {{count, integer}} item is waiting to sync.',
+    offlineWaiting_other:
+      'Offline. {{count, integer}} items are waiting to sync.',
+  },
+  list: {
+    title: 'My items',
+    empty: 'No measurements yet. Tap Measure to start.',
+    emptyHint: 'The parcels and points that you save will be here.',
+    measure: 'Measure',
+    measureTitle: 'What do you want to measure?',
+    measureParcelHint: 'A piece of land, with its area',
+    measurePointHint: 'One spot, such as a boundary stone',
+    search: 'Search',
+    closeSearch: 'Close search',
+    searchField: 'Name, city or ID',
+    kind: {all: 'All', parcel: 'Parcels', point: 'Points'},
+    syncFilter: 'Sync state',
+    syncFilterTitle: 'Show by sync state',
+    noMatches: 'No measurements match',
+    clearFilter: 'Show all',
+    submitted: 'Sent to town hall',
+    submissionQueued: 'Request queued',
+    mailFailed: 'E-mail not sent',
+  },
+  draft: {
+    unnamed: {parcel: 'New parcel', point: 'New point'},
+    unfinished: 'Unfinished',
+    unsavedChanges: 'Unsaved changes',
+    discard: 'Discard',
+    discardLabel: 'Discard the draft {{name}}',
+    discardTitle: 'Discard this draft?',
+    discardMessage: {
+      parcel: 'The unfinished parcel with {{corners}} will be lost.',
+      point: 'The unfinished point will be lost.',
+    },
+    discardChanges:
+      'Your unsaved changes will be lost. “{{name}}” stays as it was last saved.',
+  },
+  detail: {
+    title: 'Measurement',
+    mapLabel: 'Map of {{name}}',
+    more: 'Edit, copy or delete',
+    cityPending: 'City shown after sync',
+    cityNotFound: 'City not found',
+    area: 'Area',
+    perimeter: 'Perimeter',
+    visibility: 'Visibility',
+    uncertainty: '{{hectares}} · about {{uncertainty}}',
+    north: 'X (North)',
+    east: 'Y (East)',
+    northColumn: 'X (North) · lat',
+    eastColumn: 'Y (East) · lon',
+    rowLabel:
+      'Number {{number}}: X {{x}}, Y {{y}}, latitude {{lat}}, longitude {{lon}}, {{source}}',
+    details: 'Details',
+    share: 'Share',
+    export: 'Export',
+    makePublic: 'Make public',
+    makePrivate: 'Make private',
+    madePrivate: 'The parcel is private. Others stop seeing it once it syncs.',
+    copyCoordinates: 'Copy coordinates',
+    coordinatesCopied: 'Coordinates copied',
+    copyId: 'Copy ID',
+    idCopied: 'ID copied',
+    conflictCopy:
+      'Two phones changed this measurement at the same time, so both versions were kept. Delete the one that you do not need.',
+  },
+  deed: {
+    withinTitle: 'Agrees with the deed',
+    beyondTitle: 'Differs from the deed',
+    larger:
+      'You measured {{difference}} more than the {{deedArea}} in the deed.',
+    smaller:
+      'You measured {{difference}} less than the {{deedArea}} in the deed.',
+    equal: 'You measured the same {{deedArea}} as in the deed.',
+    within:
+      'That is within the uncertainty of the measurement ({{tolerance}} at most).',
+    beyond:
+      'That is more than the uncertainty of the measurement ({{tolerance}} at most). Check the corners, or ask a land surveyor.',
+  },
+  delete: {
+    title: 'Delete “{{name}}”?',
+    parcel:
+      'The parcel, its corners and its details will be deleted from this phone and from your account. This cannot be undone.',
+    point:
+      'The point and its note will be deleted from this phone and from your account. This cannot be undone.',
+    unsentMail: 'E-mails that have not gone out yet will be cancelled.',
+    submitted: 'The request that you sent to the town hall is not withdrawn.',
+    done: '“{{name}}” was deleted',
+  },
+  export: {
+    title: 'Export as a file',
+    failed: 'The file was not exported',
+    csv: 'Coordinate table, for Excel',
+    dxf: 'Stereo 70 drawing, for a land surveyor',
+    kml: 'For Google Earth',
+    geojson: 'For QGIS and other GIS programs',
+    pdf: 'Sketch and coordinates, for printing',
+    pdfNeedsAccount: 'Sign in to get the PDF',
+    pdfNeedsConnection: 'The PDF needs an Internet connection',
+    pdfNeedsSync: 'Available once the measurement has synced',
+  },
+  missing: {
+    title: 'This is no longer here',
+    message: 'It was deleted, or it is not in this account.',
+    action: 'Back to the map',
+  },
+};

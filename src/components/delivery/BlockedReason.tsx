@@ -1,0 +1,10 @@
+import {AppText} from '../AppText';
+
+/** Says why the button below it is disabled. */
+export function BlockedReason({message}: {message: string}) {
+  return (
+    <AppText variant="secondary" className="text-center text-warning-60">
+      {message}
+    </AppText>
+  );
+}

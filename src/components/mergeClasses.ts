@@ -1,12 +1,14 @@
 import {clsx, type ClassValue} from 'clsx';
-import {extendTailwindMerge} from 'tailwind-merge';
+import {extendTailwindMerge, validators} from 'tailwind-merge';
 
 import {fonts, textSizes} from '@/constants/theme';
 
 const resolveConflicts = extendTailwindMerge({
   override: {
     classGroups: {
-      'font-size': [{text: Object.keys(textSizes)}],
+      'font-size': [
+        {text: [...Object.keys(textSizes), validators.isArbitraryLength]},
+      ],
       'font-weight': [{font: Object.keys(fonts)}],
     },
   },

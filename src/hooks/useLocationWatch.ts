@@ -16,17 +16,20 @@ const FRESHNESS_CHECK_INTERVAL_MS = 1000;
 
 /** Runs the GPS while the calling screen is active, and feeds the location atoms. */
 export function useLocationWatch(): void {
-  const {location, locationPermission} = useServices();
+  const {appState, location, locationPermission} = useServices();
   const store = useStore();
   const isActive = useIsScreenActive();
   const [permission, setPermission] = useAtom(locationPermissionAtom);
 
-  // The permission can change in the system settings while the app is inactive.
+  // The permission can change in the system settings while the app is in the background.
   useEffect(() => {
-    if (isActive) {
+    const checkPermission = () =>
       locationPermission.getStatus().then(setPermission);
-    }
-  }, [isActive, locationPermission, setPermission]);
+    checkPermission();
+    return appState.subscribe(
+      isForeground => isForeground && checkPermission(),
+    );
+  }, [appState, locationPermission, setPermission]);
 
   useEffect(() => {
     if (!isActive || permission !== 'granted') {

@@ -22,7 +22,7 @@ interface MapFrameProps {
   topBar: ReactNode;
   /** Pills under the top bar, after the offline pill. */
   pills?: ReactNode;
-  /** Floating buttons above the recentre button. */
+  /** Floating buttons beside the recentre button. */
   sideButtons?: ReactNode;
   /** Views over the map, in the map's own screen coordinates. */
   overlay?: ReactNode;
@@ -115,7 +115,7 @@ export function MapFrame({
           </View>
           <View
             pointerEvents="box-none"
-            className="absolute bottom-4 right-4 items-end gap-3">
+            className="absolute bottom-4 right-4 flex-row items-end gap-3">
             {sideButtons}
             <RecenterButton onPress={camera.recenter} />
           </View>

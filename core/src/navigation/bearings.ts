@@ -1,7 +1,7 @@
 import {calculateDistance} from '../geometry';
 import {calculateMeridianConvergence, type GeoPoint} from '../stereo70';
 
-export const COMPASS_POINTS = [
+const COMPASS_POINTS = [
   'north',
   'northEast',
   'east',
@@ -12,6 +12,18 @@ export const COMPASS_POINTS = [
   'northWest',
 ] as const;
 
+const RELATIVE_DIRECTIONS = [
+  'ahead',
+  'aheadRight',
+  'right',
+  'behindRight',
+  'behind',
+  'behindLeft',
+  'left',
+  'aheadLeft',
+] as const;
+
+export type RelativeDirection = (typeof RELATIVE_DIRECTIONS)[number];
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export interface Guidance {
@@ -42,7 +54,7 @@ export function calculateRotation(fromDeg: number, toDeg: number): number {
 }
 
 /** Returns the index of the sector that holds `degrees`, with sector 0 centred on 0°. */
-export function getSectorIndex(degrees: number, sectorCount: number): number {
+function getSectorIndex(degrees: number, sectorCount: number): number {
   return (
     Math.round((normalizeDegrees(degrees) / 360) * sectorCount) % sectorCount
   );
@@ -51,6 +63,14 @@ export function getSectorIndex(degrees: number, sectorCount: number): number {
 export function getCompassPoint(bearingDeg: number): CompassPoint {
   return (
     COMPASS_POINTS[getSectorIndex(bearingDeg, COMPASS_POINTS.length)] ?? 'north'
+  );
+}
+
+/** `angleDeg` is clockwise from the direction in which the user faces. */
+export function getRelativeDirection(angleDeg: number): RelativeDirection {
+  return (
+    RELATIVE_DIRECTIONS[getSectorIndex(angleDeg, RELATIVE_DIRECTIONS.length)] ??
+    'ahead'
   );
 }
 

@@ -14,7 +14,18 @@ export interface RouteEndpoints {
   destination: GeoPoint;
 }
 
-export function isOffRoute(progress: RouteProgress): boolean {
+/** Another vertex of the same parcel is usually served by the same route. */
+export function hasDestinationChanged(
+  requested: RouteEndpoints,
+  current: RouteEndpoints,
+): boolean {
+  return (
+    calculateDistance(requested.destination, current.destination) >
+    NEAR_DISTANCE_M
+  );
+}
+
+function isOffRoute(progress: RouteProgress): boolean {
   return progress.distanceFromRouteM > OFF_ROUTE_DISTANCE_M;
 }
 
@@ -42,10 +53,7 @@ export function shouldRequestRoute(
   current: RouteEndpoints,
   progress: RouteProgress | null,
 ): boolean {
-  if (
-    calculateDistance(requested.destination, current.destination) >
-    NEAR_DISTANCE_M
-  ) {
+  if (hasDestinationChanged(requested, current)) {
     return true;
   }
   const movementM = calculateDistance(requested.origin, current.origin);

@@ -76,9 +76,11 @@ function applyPosition(
     calculateDistance(position, state.undoPosition) <= DEPARTURE_DISTANCE_M;
 
   if (!isUndoActive && getDistance(targetIndex) <= REACHED_DISTANCE_M) {
-    const reachedIndexes = state.reachedIndexes.includes(targetIndex)
-      ? state.reachedIndexes
-      : [...state.reachedIndexes, targetIndex];
+    // A vertex reached again moves to the end, so that an undo applies to it.
+    const reachedIndexes = [
+      ...state.reachedIndexes.filter(index => index !== targetIndex),
+      targetIndex,
+    ];
     return {reachedIndexes, targetIndex, mode: 'arrived', undoPosition: null};
   }
   return {

@@ -1,12 +1,12 @@
 import {hasGridCoverage} from '../stereo70';
-import {parseCoordinateFields} from './coordinateFields';
+import {locatePair, parseCoordinateFields} from './coordinateFields';
 
 function readFields(north: string, east = '') {
   const result = parseCoordinateFields({north, east});
   if (result.status !== 'read') {
     throw new Error(`Unreadable fields: ${result.fieldNames.join(', ')}`);
   }
-  return result;
+  return {...result, ...locatePair(result.values)};
 }
 
 describe('parseCoordinateFields', () => {

@@ -18,22 +18,17 @@ export interface CoordinateFields {
 
 export type CoordinateFieldsResult =
   | {status: 'unreadable'; fieldNames: (keyof CoordinateFields)[]}
-  | {
-      status: 'read';
-      /** The northing or latitude, then the easting or longitude. */
-      values: ValuePair;
-      /** Null outside Romania. */
-      point: GeoPoint | null;
-      /** The second valid reading, with the axes swapped; null if there is none. */
-      swappedPoint: GeoPoint | null;
-    };
+  /** `values` holds the northing or latitude, then the easting or longitude. */
+  | {status: 'read'; values: ValuePair};
 
 const normalizeField = (text: string) => normalizeTypography(text).trim();
 
-function createResult(values: ValuePair): CoordinateFieldsResult {
+/** Returns the location of `values` in the given and in the swapped order; null outside Romania. */
+export function locatePair(values: ValuePair): {
+  point: GeoPoint | null;
+  swappedPoint: GeoPoint | null;
+} {
   return {
-    status: 'read',
-    values,
     point: createPointFromPair(values),
     swappedPoint:
       values[0] === values[1] ? null : createPointFromPair(swapPair(values)),
@@ -41,7 +36,7 @@ function createResult(values: ValuePair): CoordinateFieldsResult {
 }
 
 /** Returns the values, north first, if `text` holds a whole pair instead of one value. */
-export function parseCoordinatePair(text: string): ValuePair | null {
+function parseCoordinatePair(text: string): ValuePair | null {
   const line = normalizeField(text);
   const row = readMarkedValue(line) ? null : readRow(line);
   return row && row !== 'ambiguous'
@@ -60,7 +55,7 @@ export function parseCoordinateFields(
   const pastedPair =
     parseCoordinatePair(northText) ?? parseCoordinatePair(eastText);
   if (pastedPair) {
-    return createResult(pastedPair);
+    return {status: 'read', values: pastedPair};
   }
   const values = {
     north: readMarkedValue(northText),
@@ -74,5 +69,8 @@ export function parseCoordinateFields(
     return {status: 'unreadable', fieldNames};
   }
   const axisOrders = readAxisOrders(`${north.axisName} ${east.axisName}`);
-  return createResult(orderNorthFirst([north.value, east.value], axisOrders));
+  return {
+    status: 'read',
+    values: orderNorthFirst([north.value, east.value], axisOrders),
+  };
 }

@@ -8,6 +8,7 @@ export type DirectionsTarget =
 
 export type FindParams = {
   Find: undefined;
-  CoordinateList: {listId?: string} | undefined;
+  /** `listId` opens a stored list; `text` starts a new one. */
+  CoordinateList: {listId?: string; text?: string} | undefined;
   Directions: {target: DirectionsTarget};
 };

@@ -1,3 +1,178 @@
-export const find = {};
+export const find = {
+  title: 'Find',
+  paste: 'Paste',
+  formats: {stereo70: 'Stereo 70', latLon: 'Lat / lon', parcelId: 'Parcel ID'},
+  axes: {
+    stereo70: {north: 'X (North)', east: 'Y (East)'},
+    latLon: {north: 'Latitude', east: 'Longitude'},
+  },
+  form: {
+    submit: 'Search',
+    example: 'e.g. {{value}}',
+    examples: {
+      stereo70: {north: '469420.18', east: '549945.62'},
+      latLon: {north: '45.72272', east: '25.64018'},
+    },
+    parcelIdHint: 'The ID is under the name of a parcel, and in its documents.',
+    nothingToPaste: 'There is nothing to paste. Copy the coordinates first.',
+  },
+  outside: {
+    title: 'Outside Romania',
+    stereo70:
+      'In Romania, X is from 200,000 to 800,000 and Y from 100,000 to 900,000.',
+    latLon:
+      'In Romania, latitude is from 43.6 to 48.3 and longitude from 20.2 to 29.8.',
+    swapped: 'In the other order, these values are in Romania.',
+  },
+  swap: {
+    stereo70: 'Swap X and Y',
+    latLon: 'Swap latitude and longitude',
+    beyondBorder: 'Beyond the border',
+  },
+  notFound: {
+    title: 'No parcel with this ID',
+    message:
+      'Check each character. Someone else’s parcel is found only while it is public.',
+  },
+  lookupFailed: {
+    title: 'This ID is not on your phone',
+    offline: 'Connect to the Internet to search the public parcels.',
+  },
+  recent: {title: 'Recent searches', remove: 'Remove {{label}}'},
+  result: {
+    found: 'Found. It is shown on the map.',
+    edit: 'Change search: {{text}}',
+    location: 'Searched location',
+    distance: '{{distance}} from you',
+    cityUnavailable: 'County and city need a connection to the server.',
+    beyondBorder: 'This location lies beyond Romania’s border.',
+    noCity: 'No Romanian city was found here. It may lie beyond the border.',
+    parcelCenter: 'Parcel of {{area}}, with its centre at',
+    match: 'Parcel {{number}}',
+  },
+  lists: {
+    title: 'Coordinate lists',
+    add: 'New coordinate list',
+    addHint: 'From a cadastral plan or a file',
+  },
+  list: {
+    title: 'Coordinate list',
+    introduction:
+      'Paste the coordinate table from a cadastral plan, or open a TXT or CSV file. Hotar then guides you to each corner.',
+    openFile: 'Open file',
+    table: 'Coordinate table',
+    example:
+      'One point per line, for example:\n1  469420.18  549945.62\n2  469428.29  549994.96',
+    tooLongToEdit: 'This table is too long to edit on the phone.',
+    unreadLines_one: '{{count, integer}} line could not be read',
+    unreadLines_other: '{{count, integer}} lines could not be read',
+    unreadLinesHint: 'Correct the table, or the shape and area may be wrong.',
+    lineError: 'Line {{lineNumber}}: {{reason}}',
+    showMore: 'Show more lines',
+    mapLabel: 'Map of the points',
+    area: 'Area',
+    perimeter: 'Perimeter',
+    corners: 'Corners',
+    pointCount_one: '{{count, integer}} point',
+    pointCount_other: '{{count, integer}} points',
+    tooFewForArea: 'An area needs at least 3 points.',
+    noOutline:
+      'In this order they do not enclose an area. You can still go to each one.',
+    swap: 'Swap the axes',
+    swapHint: 'If the shape is in the wrong place',
+    name: 'Name',
+    defaultName: 'List {{number}}',
+    needsPoints: 'Add at least one point to save.',
+    saveWithout_one: 'Save without {{count, integer}} line',
+    saveWithout_other: 'Save without {{count, integer}} lines',
+    storedHint: 'Kept on this phone for directions. It is not a measurement.',
+    delete: 'Delete list',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'Its points will be removed from this phone.',
+  },
+  directions: {
+    title: 'Directions',
+    close: 'Close directions',
+    destination: 'Destination',
+    corner: 'Corner {{label}}',
+    point: 'Point {{label}}',
+    ofTotal: '{{vertexName}} of {{total, integer}}',
+    reachedCount_one: '{{count, integer}} reached',
+    reachedCount_other: '{{count, integer}} reached',
+    allReached: 'all reached',
+    previous: 'Previous',
+    next: 'Next',
+    continue: 'Go to the next',
+    undo: 'Undo',
+    reached: 'Reached',
+    spokenArrival: 'Reached: {{title}}',
+    imprecise:
+      'GPS accuracy is only {{accuracy}}, so the exact spot may be that far away.',
+    instruction: {
+      walking: 'Walk {{direction}} · {{degrees}}°',
+      straightLine: 'Straight line, {{direction}} · {{degrees}}°',
+      arrived: '{{distance}} from the spot',
+    },
+    headingSource: {
+      course: 'The arrow follows your direction of travel.',
+      north_up: 'No compass: north is up until you move.',
+    },
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h {{minutes}} min',
+    driveToDestination: 'Continue to the destination.',
+    driveToRoadEnd: 'Continue, then leave the road.',
+    finalLegLength: 'Then {{distance}} off the road',
+    finalLeg: 'The road gets no closer. Follow the arrow from here.',
+    routeLoading: 'Looking for a road route…',
+    routeOffline: 'A road route needs the Internet.',
+    roadCredit: 'Roads © OpenStreetMap contributors',
+  },
+  progress: {
+    title: 'Progress',
+    unlock: 'Guide me to the nearest instead',
+    undo: 'Mark {{label}} as not reached',
+    reset: 'Start over',
+    resetTitle: 'Start over?',
+    resetMessage_one:
+      'The mark on {{count, integer}} reached point will be removed.',
+    resetMessage_other:
+      'The marks on {{count, integer}} reached points will be removed.',
+  },
+  compass: {
+    north: 'north',
+    northEast: 'north-east',
+    east: 'east',
+    southEast: 'south-east',
+    south: 'south',
+    southWest: 'south-west',
+    west: 'west',
+    northWest: 'north-west',
+  },
+  sides: {
+    ahead: 'straight ahead',
+    aheadRight: 'ahead to your right',
+    right: 'to your right',
+    behindRight: 'behind you to the right',
+    behind: 'behind you',
+    behindLeft: 'behind you to the left',
+    left: 'to your left',
+    aheadLeft: 'ahead to your left',
+  },
+};
 
-export const findErrors = {};
+export const findErrors = {
+  route_not_found: 'No road route to this place was found.',
+  routing_unavailable: 'Road routes are not available right now.',
+  missing_coordinate: 'Enter this coordinate.',
+  unreadable_coordinate: 'This is not a coordinate. Check each digit.',
+  unreadable_parcel_id: 'An ID has 12 digits and letters from A to F.',
+  unreadable_line: 'No pair of coordinates',
+  ambiguous_line: 'More than one possible pair',
+  text_too_large: 'A list can be at most 1 MB.',
+  too_many_points:
+    'A list can have at most {{limits.pointsPerCoordinateFile, integer}} points.',
+  unsupported_encoding:
+    'This is not UTF-8 text. Save the file as “CSV UTF-8” and open it again.',
+  unreadable_file:
+    'This file could not be opened. Choose a TXT or CSV file in UTF-8.',
+};

@@ -1,0 +1,1 @@
+export {CoordinateListScreen} from './CoordinateListScreen';

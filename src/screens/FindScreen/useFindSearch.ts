@@ -1,0 +1,95 @@
+import {parseCoordinateText} from '@hotar/core';
+import {useEffect, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import type {FindQuery} from '@/atoms/find';
+import {useSettings} from '@/hooks/useSettings';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useToast} from '@/hooks/useToast';
+import {useLanguage} from '@/i18n/useLanguage';
+import {useServices} from '@/services';
+
+import {
+  createFormValues,
+  readFindForm,
+  type FindFormValues,
+  type SearchFormat,
+} from './findForm';
+import {useRecentSearches} from './useRecentSearches';
+import {useSearchOutcome} from './useSearchOutcome';
+
+export type FindSearch = ReturnType<typeof useFindSearch>;
+
+export function useFindSearch() {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const navigation = useStackNavigation();
+  const {clipboard} = useServices();
+  const {showErrorToast} = useToast();
+  const {inputFormat} = useSettings();
+  const {addSearch} = useRecentSearches();
+  const form = useForm<FindFormValues>({
+    defaultValues: {format: inputFormat, north: '', east: '', parcelId: ''},
+  });
+  const [query, setQuery] = useState<FindQuery | null>(null);
+  const outcome = useSearchOutcome(query);
+
+  const foundQuery = outcome.status === 'found' ? outcome.query : null;
+  useEffect(() => {
+    if (foundQuery) {
+      addSearch(foundQuery);
+    }
+  }, [foundQuery, addSearch]);
+
+  function search(nextQuery: FindQuery) {
+    Keyboard.dismiss();
+    form.reset(createFormValues(nextQuery, language));
+    setQuery(nextQuery);
+  }
+
+  function submit() {
+    const result = readFindForm(form.getValues());
+    if ('query' in result) {
+      search(result.query);
+      return;
+    }
+    result.errors.forEach(([name, message], index) =>
+      form.setError(name, {message}, {shouldFocus: index === 0}),
+    );
+  }
+
+  /** Leaves the result, or discards the message about the previous search. */
+  function edit() {
+    setQuery(null);
+    form.clearErrors();
+  }
+
+  function selectFormat(format: SearchFormat) {
+    edit();
+    form.setValue('format', format);
+  }
+
+  async function paste() {
+    const text = (await clipboard.getText()).trim();
+    const {points, errors} = parseCoordinateText(text);
+    if (points.length + errors.length > 1 && points.length > 0) {
+      navigation.navigate('CoordinateList', {text});
+      return;
+    }
+    const formats: SearchFormat[] = ['parcelId', 'stereo70'];
+    const pasted = formats
+      .map(format =>
+        readFindForm({format, north: text, east: '', parcelId: text}),
+      )
+      .find(result => 'query' in result);
+    if (pasted) {
+      search(pasted.query);
+    } else {
+      showErrorToast(t('find.form.nothingToPaste'));
+    }
+  }
+
+  return {form, outcome, search, submit, edit, selectFormat, paste};
+}

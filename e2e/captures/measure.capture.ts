@@ -1,17 +1,22 @@
 import type {Page} from '@playwright/test';
 
-import {getOffsetPosition, getRectangle, recordParcel, recordVertex, setPosition, tapMap} from '../flows/measure';
+import {createCircle} from '../../core/test/fixtures';
+import {createNewParcel, createVertices} from '../../test/itemFixtures';
+import {startSignedIn} from '../flows/account';
+import {openItem} from '../flows/items';
+import {advanceClock, dragVertex, getOffsetPosition, getRectangle, recordParcel, recordVertex, setPosition, tapMap} from '../flows/measure';
 import {captureState} from '../support/capture';
 import {getField, getText, launchApp, setDeviceState, tapButton} from '../support/phone';
 import {test} from '../support/test';
 
 const [A, B, C, D] = getRectangle();
 
-const dismissFeedback = (page: Page) => page.clock.runFor(8000);
+const dismissFeedback = (page: Page) => advanceClock(page, 8000);
 
-test.beforeEach(({page}) => launchApp(page, {position: A}));
+async function openMap(page: Page) {await advanceClock(page, 0); await launchApp(page, {position: A});}
 
 test('parcel from the first vertex to a ring', async ({page}) => {
+await openMap(page);
   await tapButton(page, 'Measure parcel');
   await captureState(page, 'parcel-empty');
   await tapButton(page, 'Record GPS');
@@ -29,6 +34,7 @@ test('parcel from the first vertex to a ring', async ({page}) => {
 });
 
 test('parcel editing', async ({page}) => {
+await openMap(page);
   await recordParcel(page, [A, B, D, C]);
   await dismissFeedback(page);
   await captureState(page, 'parcel-edges-cross');
@@ -39,9 +45,14 @@ test('parcel editing', async ({page}) => {
   await captureState(page, 'parcel-vertex-options');
   await tapButton(page, 'Close');
   await captureState(page, 'parcel-vertex-selected');
+await dragVertex(page, C, getOffsetPosition(48, 42));
+await tapButton(page, 'Options');
+await tapButton(page, /^Add a corner after it/);
+await captureState(page, 'parcel-inserting');
 });
 
 test('parcel under poor conditions', async ({page}) => {
+await openMap(page);
   await recordParcel(page, [A, B, C]);
   await setDeviceState(page, {accuracyM: 35, isAirplaneMode: true});
   await tapButton(page, 'Undo');
@@ -52,19 +63,21 @@ test('parcel under poor conditions', async ({page}) => {
   await tapMap(page, getOffsetPosition(15, 25));
   await captureState(page, 'parcel-too-far');
   await dismissFeedback(page);
-  await page.evaluate(() => window.device.changePermission('approximate'));
+  await setDeviceState(page, {isForeground: false});
+await setDeviceState(page, {isForeground: true, permission: 'approximate'});
   await captureState(page, 'parcel-no-permission');
 });
 
 test('walking the boundary', async ({page}) => {
+await openMap(page);
   await tapButton(page, 'Measure parcel');
   await tapButton(page, 'Walk the boundary');
   await captureState(page, 'walk-introduction');
   await tapButton(page, 'Start walking');
   const arc = Array.from({length: 20}, (_, step) => getOffsetPosition(25 * Math.sin(step / 6), 25 - 25 * Math.cos(step / 6)));
-  await page.clock.runFor(0);
+  
   await page.evaluate(waypoints => window.device.walk(waypoints, 4), arc);
-  await page.clock.runFor(21_000);
+  await advanceClock(page, 21_000);
   await captureState(page, 'walk-recording');
   await setDeviceState(page, {isForeground: false});
   await setPosition(page, getOffsetPosition(-20, 30));
@@ -75,6 +88,7 @@ test('walking the boundary', async ({page}) => {
 });
 
 test('point', async ({page}) => {
+await openMap(page);
   await tapButton(page, 'Measure point');
   await captureState(page, 'point-live');
   await tapButton(page, 'Record GPS');
@@ -92,6 +106,7 @@ test('point', async ({page}) => {
 });
 
 test('parcel details', async ({page}) => {
+await openMap(page);
   await recordParcel(page);
   await tapButton(page, 'Save');
   await captureState(page, 'form-parcel');
@@ -100,4 +115,26 @@ test('parcel details', async ({page}) => {
   await getField(page, /^Area in the deed/).fill('două');
   await tapButton(page, 'Save parcel');
   await captureState(page, 'form-parcel-error');
+});
+
+test('editing a parcel of 2,000 vertices', async ({page}) => {
+  const vertices = createVertices(createCircle(300, 2000));
+  await startSignedIn(page, {items: [createNewParcel({vertices, deedAreaM2: 280_000})], state: {position: vertices[0]}});
+  await openItem(page, 'Orchard');
+  await tapButton(page, 'Edit, copy or delete');
+  await tapButton(page, 'Edit');
+  await captureState(page, 'form-edit');
+  await tapButton(page, 'Edit corners');
+  await captureState(page, 'parcel-largest');
+  await tapButton(page, 'Digitize');
+  await tapButton(page, 'Record GPS');
+  await captureState(page, 'parcel-vertex-limit');
+});
+
+test('snapping to a neighbour', async ({page}) => {
+  await startSignedIn(page, {items: [createNewParcel()], state: {position: getOffsetPosition(-6, 44)}});
+  await tapButton(page, 'Measure parcel');
+  await tapButton(page, 'Digitize');
+  await tapMap(page, getOffsetPosition(-0.8, 50.5));
+  await captureState(page, 'parcel-snapped');
 });

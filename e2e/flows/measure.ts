@@ -32,6 +32,17 @@ export function getRectangle(
   ];
 }
 
+const pagesWithClock = new WeakSet<Page>();
+
+/** Runs the timers that were set since the first call for `page`, which takes over its clock. */
+export async function advanceClock(page: Page, durationMs: number) {
+  if (!pagesWithClock.has(page)) {
+    pagesWithClock.add(page);
+    await page.clock.install();
+  }
+  await page.clock.runFor(durationMs);
+}
+
 export function setPosition(page: Page, position: LatLon) {
   return page.evaluate(value => window.device.setPosition(value), position);
 }
@@ -48,13 +59,27 @@ export async function tapMap(page: Page, position: LatLon) {
   await page.mouse.click(x, y);
 }
 
+/** Selects the vertex at `from` on the map, and drags its handle to `to`. */
+export async function dragVertex(page: Page, from: LatLon, to: LatLon) {
+  await tapMap(page, from);
+  await page.getByTestId('drag-handle').hover();
+  const [start, end] = [
+    await getPagePoint(page, from),
+    await getPagePoint(page, to),
+  ];
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, {steps: 10});
+  await page.mouse.up();
+}
+
 /** Stands at `position` and records it. It advances the page's clock instead of waiting 10 s. */
 export async function recordVertex(page: Page, position: LatLon) {
-  await page.clock.runFor(0);
+  await advanceClock(page, 0);
   await setPosition(page, position);
   await tapButton(page, 'Record GPS');
   await expect(getText(page, 'Stand still')).toBeVisible();
-  await page.clock.runFor(RECORDING_DURATION_MS);
+  await advanceClock(page, RECORDING_DURATION_MS);
   await expect(getButton(page, 'Record GPS')).toBeVisible();
 }
 

@@ -74,6 +74,8 @@ export function useGpsRecording(): GpsRecording {
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     const finishRecording = (endMs: number) => {
+      // A fix that arrived before the next render would overwrite the outcome.
+      unsubscribe();
       const result = createAveragedVertex(fixes, endMs);
       if (typeof result === 'string') {
         setState({status: 'failed', failure: result});

@@ -119,3 +119,23 @@ export function findCrossingEdgePairs(
   }
   return pairs;
 }
+
+/** Whether the diagonal from the first vertex has the other two strictly on opposite sides. */
+function isSplitByDiagonal(quadrilateral: Ring) {
+  const start = quadrilateral[0]!;
+  const end = quadrilateral[2]!;
+  return (
+    calculateOrientation(start, end, quadrilateral[1]!) *
+      calculateOrientation(start, end, quadrilateral[3]!) <
+    0
+  );
+}
+
+/** The edges of a triangle overlap only when it is collinear, which is left to an area test. */
+export function hasCrossingEdges(ring: Ring): boolean {
+  // Most parcels are convex quadrilaterals, for which two orientation tests replace the sweep.
+  if (ring.length <= 3 || (ring.length === 4 && isSplitByDiagonal(ring))) {
+    return false;
+  }
+  return findCrossingEdgePairs(ring, 1).length > 0;
+}

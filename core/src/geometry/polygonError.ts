@@ -1,4 +1,4 @@
-import {findCrossingEdgePairs} from './crossings';
+import {hasCrossingEdges} from './crossings';
 import {calculateArea, type Ring} from './measurements';
 
 export const POLYGON_ERROR_CODES = [
@@ -16,8 +16,7 @@ export function findPolygonError(ring: Ring): PolygonErrorCode | null {
   if (ring.length < MIN_PARCEL_VERTEX_COUNT) {
     return 'too_few_vertices';
   }
-  // The edges of a triangle overlap only when it is collinear, which the area test reports.
-  if (ring.length > 3 && findCrossingEdgePairs(ring, 1).length > 0) {
+  if (hasCrossingEdges(ring)) {
     return 'edges_cross';
   }
   return calculateArea(ring) >= MIN_PARCEL_AREA_M2 ? null : 'area_too_small';

@@ -115,6 +115,13 @@ describe('countOvershootVertices', () => {
 describe('classifyTrackStep', () => {
   it.each([
     ['a walking step', 1.4, 1, false, 'continuous'],
+    [
+      'a walking step after the clock was set back',
+      1.4,
+      -3600,
+      false,
+      'continuous',
+    ],
     ['a 100 m position error', 100, 1, false, 'jump'],
     ['30 m without fixes', 30, 20, false, 'gap'],
     ['a short interruption while walking', 6, 4, true, 'gap'],

@@ -33,7 +33,8 @@ export function classifyTrackStep(
     convertToStereo70(previous),
     convertToStereo70(next),
   );
-  const durationMs = next.timestampMs - previous.timestampMs;
+  // The device clock can be set back during a walk.
+  const durationMs = Math.abs(next.timestampMs - previous.timestampMs);
   if (wasInterrupted || durationMs > MIN_GAP_DURATION_MS) {
     return distanceM > MIN_GAP_LENGTH_M ? 'gap' : 'continuous';
   }

@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import {isFixPoorAtom} from '@/atoms/measure';
 
 import {Button} from '../Button';
+import {mergeClasses} from '../mergeClasses';
 
 interface CaptureButtonsProps {
   /** False when another button on the screen is the filled one. */
@@ -30,7 +31,7 @@ export function CaptureButtons({
   return (
     <View className="flex-row gap-2">
       <Button
-        className="flex-[6]"
+        className="flex-[6] gap-1.5 px-1.5"
         variant={isPrimary ? 'primary' : 'secondary'}
         icon={Satellite}
         label={t('measure.recordGps')}
@@ -38,9 +39,10 @@ export function CaptureButtons({
         onPress={onRecord}
       />
       <Button
-        className={
-          isDigitizing ? 'flex-[5] border-2 border-brand-50' : 'flex-[5]'
-        }
+        className={mergeClasses(
+          'flex-[5] gap-1.5 px-1.5',
+          isDigitizing && 'border-2 border-brand-50 px-1',
+        )}
         variant={
           isPrimary && isFixPoor && !isDigitizing ? 'primary' : 'secondary'
         }

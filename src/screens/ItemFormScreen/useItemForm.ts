@@ -23,7 +23,9 @@ export function useItemForm({draft, updateDraft, discardDraft}: DraftHandle) {
     defaultValues: draft.details,
     resolver: zodResolver(detailsSchema),
   });
-  const {id, kind, editedItem} = draft;
+  const {id, kind} = draft;
+  // The version that the fields were filled from, even if a newer one arrives by sync.
+  const [editedItem] = useState(draft.editedItem);
   // Back from a new item's form returns to its measuring screen, and the draft keeps the text.
   const guard = useLeaveGuard(editedItem !== null && hasDraftChanges(draft));
 

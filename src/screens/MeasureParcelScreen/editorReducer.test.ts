@@ -137,6 +137,23 @@ describe('reduceEditor', () => {
     expect(state.vertices).toMatchObject([A, {...C, isAfterGap: true}]);
   });
 
+  it('keeps a gap on its edge when the order is reversed', () => {
+    const state = applyActions(
+      addVertices(A),
+      createSampleAction(B, true),
+      createAddAction(C),
+    );
+    const {vertices} = applyActions(state, {
+      type: 'reorder',
+      vertices: [...state.vertices].reverse(),
+    });
+    expect(vertices.map(vertex => vertex.isAfterGap)).toEqual([
+      false,
+      false,
+      true,
+    ]);
+  });
+
   it('trims a track that passed its starting point', () => {
     const state = applyActions(addVertices(A, B, C, D, createPoint(-3, 2)), {
       type: 'finishTrack',

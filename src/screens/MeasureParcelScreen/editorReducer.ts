@@ -67,6 +67,23 @@ function spliceVertices(
   ];
 }
 
+/** A gap stays marked while its two vertices remain consecutive, in either direction. */
+function carryGapMarks(vertices: Vertices, reordered: Vertices): Vertices {
+  const gapStarts = new Map<DraftVertex | undefined, DraftVertex | undefined>(
+    vertices.flatMap((vertex, index) =>
+      vertex.isAfterGap ? [[vertex, vertices[index - 1]]] : [],
+    ),
+  );
+  return reordered.map((vertex, index) => {
+    const previous = reordered[index - 1];
+    const isAfterGap =
+      index > 0 &&
+      (gapStarts.get(vertex) === previous ||
+        gapStarts.get(previous) === vertex);
+    return {...vertex, isAfterGap};
+  });
+}
+
 function addTrackSample(
   state: EditorState,
   sample: CapturedVertex,
@@ -158,7 +175,9 @@ export function reduceEditor(
           : spliceVertices(vertices, index, 1),
       );
     })
-    .with({type: 'reorder'}, reorder => commitEdit(state, reorder.vertices))
+    .with({type: 'reorder'}, reorder =>
+      commitEdit(state, carryGapMarks(vertices, reorder.vertices)),
+    )
     .with({type: 'acceptGaps'}, () =>
       commitEdit(
         state,

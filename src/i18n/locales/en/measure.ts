@@ -10,8 +10,7 @@ export const measure = {
     'The phone’s storage is full. Free some space and keep the app open, or this measurement will be lost.',
   poorFix: {
     idle: 'GPS is too weak to record (worse than 20 m). Wait under open sky, or use Digitize.',
-    digitizing:
-      'GPS is weak, so the blue dot may be far off. Go by what you see on the map.',
+    digitizing: 'Weak GPS: the blue dot may be far off. Trust the imagery.',
     walking:
       'GPS is too weak, so nothing is recorded. Stop and wait for a better signal.',
   },
@@ -28,7 +27,7 @@ export const measure = {
       'Recording stopped when you left the app. Keep it open for all 10 seconds.',
   },
   feedback: {
-    too_far: 'That spot is {{distance}} from you. Walk to within 20 m of it.',
+    too_far: 'That spot is {{distance}} from you. It must be within 20 m.',
     no_fresh_fix:
       'There is no GPS position right now. Wait for the blue dot, then try again.',
     outside_romania: 'Outside Romania',
@@ -64,17 +63,16 @@ export const measure = {
       first: {
         title: 'Stand at the first corner',
         message:
-          'Tap Record GPS and keep still for 10 seconds. You need at least 3 corners to save.',
+          'Tap Record GPS and keep still for 10 seconds. Saving needs 3 corners.',
       },
       second: {
         title: 'Go to the next corner',
         message:
-          'Follow the edge of the land and record again. You need at least 3 corners to save.',
+          'Follow the edge of the land and record again. Saving needs 3 corners.',
       },
       third: {
         title: 'Go to the third corner',
-        message:
-          'Keep going the same way round. You need at least 3 corners to save.',
+        message: 'Keep going the same way round. Saving needs 3 corners.',
       },
     },
     edgesCross: 'Edges cross',
@@ -119,10 +117,7 @@ export const measure = {
     pause: 'Pause',
     resume: 'Resume',
     finish: 'Finish',
-    noArea_one:
-      '{{count, integer}} corner so far. The area appears once the outline encloses land.',
-    noArea_other:
-      '{{count, integer}} corners so far. The area appears once the outline encloses land.',
+    noArea: 'The area appears once the outline encloses land.',
     gap: 'Nothing was recorded between corners {{from}} and {{to}}. The dashed line is a guess.',
     acceptGap: 'It is straight there',
   },

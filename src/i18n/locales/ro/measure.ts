@@ -10,8 +10,7 @@ export const measure = {
     'Memoria telefonului este plină. Eliberează spațiu fără să închizi aplicația, altfel pierzi măsurătoarea.',
   poorFix: {
     idle: 'Semnalul GPS e prea slab (peste 20 m). Așteaptă sub cerul liber sau apasă Pune pe hartă.',
-    digitizing:
-      'Semnalul GPS e slab, iar punctul albastru poate greși mult. Ia-te după ce vezi pe hartă.',
+    digitizing: 'GPS slab: punctul albastru poate greși. Ia-te după imagine.',
     walking:
       'Semnalul GPS e prea slab și nu se înregistrează nimic. Oprește-te până revine.',
   },
@@ -122,12 +121,7 @@ export const measure = {
     pause: 'Pauză',
     resume: 'Continuă',
     finish: 'Încheie',
-    noArea_one:
-      '{{count, integer}} colț până acum. Suprafața apare când conturul cuprinde teren.',
-    noArea_few:
-      '{{count, integer}} colțuri până acum. Suprafața apare când conturul cuprinde teren.',
-    noArea_other:
-      '{{count, integer}} de colțuri până acum. Suprafața apare când conturul cuprinde teren.',
+    noArea: 'Suprafața apare când conturul cuprinde teren.',
     gap: 'Între colțurile {{from}} și {{to}} nu s-a înregistrat nimic. Linia punctată e doar presupusă.',
     acceptGap: 'Acolo hotarul e drept',
   },

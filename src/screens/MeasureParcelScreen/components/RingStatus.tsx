@@ -31,10 +31,16 @@ export function RingStatus({editor}: {editor: ParcelEditor}) {
   }
   if (editor.walk.status !== 'off') {
     return (
-      <AppText variant="secondary">
-        {t('measure.walk.noArea', {count: vertices.length})}
-      </AppText>
+      <View>
+        <AppText variant="title">
+          {t('common.cornerCount', {count: vertices.length})}
+        </AppText>
+        <AppText variant="secondary">{t('measure.walk.noArea')}</AppText>
+      </View>
     );
+  }
+  if (editor.recording.state) {
+    return null;
   }
   const step = STEPS[vertices.length];
   if (step) {

@@ -32,10 +32,10 @@ export function ItemHeading({item}: {item: LocalItem}) {
           <SyncBadge syncState={item.syncState} />
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-x-1">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         <AppText
           variant="secondary"
-          className="max-w-full">{`${category} · ${city} ·`}</AppText>
+          className="max-w-full">{`${category} · ${city}`}</AppText>
         <AppText variant="secondary">{`ID ${formatParcelId(item.id)}`}</AppText>
       </View>
     </View>

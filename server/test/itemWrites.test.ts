@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {convertToStereo70, LIMITS} from '@hotar/core';
-import {beforeEach, describe, expect, it} from 'vitest';
+import pg from 'pg';
+import {beforeEach, describe, expect, it, onTestFinished, vi} from 'vitest';
 
 import {runInTransaction} from '../src/database/pool';
+import {pushItems} from '../src/items/push';
 import {setItemHidden} from '../src/items/revisions';
-import {itemSchema} from '../src/items/schemas';
+import {itemSchema, type ItemWrite} from '../src/items/schemas';
 import {
   createEdit,
   createItem,
@@ -129,6 +131,23 @@ describe('PUT /items', () => {
     const item = await createItem(user, {name: 'Lot \ud83c'});
 
     expect(item.name).toBe('Lot \ufffd');
+  });
+
+  it('runs as many queries for 50 large parcels as for one small one', async () => {
+    const querySpy = vi.spyOn(pg.Client.prototype, 'query');
+    onTestFinished(() => querySpy.mockRestore());
+    async function countQueries(writes: ItemWrite[]) {
+      querySpy.mockClear();
+      await pushItems(app.pool, user.id, writes);
+      return querySpy.mock.calls.length;
+    }
+    const vertices = createRegularPolygon(100);
+
+    const largePushCount = await countQueries(
+      Array.from({length: 50}, () => createItemWrite({vertices})),
+    );
+
+    expect(largePushCount).toBe(await countQueries([createItemWrite()]));
   });
 
   it('refuses more than 100 items', async () => {

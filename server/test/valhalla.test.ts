@@ -1,7 +1,7 @@
 import * as fs from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import polylineCodec from '@googlemaps/polyline-codec';
+import {decode} from '@googlemaps/polyline-codec';
 import {
   calculateDistance,
   calculateRouteProgress,
@@ -26,9 +26,10 @@ const SANPETRU_FIELDS = {lat: 45.7227, lon: 25.6402};
 const BUCHAREST = {lat: 44.4268, lon: 26.1025};
 
 function decodeShape(route: DrivingRoute): LatLon[] {
-  return polylineCodec
-    .decode(route.polyline, ROUTE_POLYLINE_PRECISION)
-    .map(([lat, lon]) => ({lat, lon}));
+  return decode(route.polyline, ROUTE_POLYLINE_PRECISION).map(([lat, lon]) => ({
+    lat,
+    lon,
+  }));
 }
 
 describe.skipIf(!referenceDataDirectory)(

@@ -1,5 +1,6 @@
 import {AUTH_ERRORS} from '../auth/errors';
 import {CITY_ERRORS} from '../cities/errors';
+import {DELIVERY_ERRORS} from '../deliveries/errors';
 import {EXPERT_ERRORS} from '../experts/errors';
 import {ITEM_ERRORS} from '../items/errors';
 import {MODERATION_ERRORS} from '../moderation/errors';
@@ -16,6 +17,7 @@ const ERRORS = {
   ...AUTH_ERRORS,
   ...ITEM_ERRORS,
   ...CITY_ERRORS,
+  ...DELIVERY_ERRORS,
   ...SHARE_ERRORS,
   ...SUBMISSION_ERRORS,
   ...ROUTING_ERRORS,

@@ -5,7 +5,7 @@ import {ApiError, isErrorCode} from './errors';
 const MAX_NESTING_DEPTH = 8;
 
 /**
- * Rejects NUL characters and deep nesting, and replaces unpaired surrogates
+ * Rejects NUL characters, non-finite numbers and deep nesting, and replaces unpaired surrogates
  * (half of a truncated emoji) with U+FFFD in place. PostgreSQL stores neither.
  */
 export function sanitizeInput(value: unknown, depth = 0): unknown {
@@ -14,6 +14,12 @@ export function sanitizeInput(value: unknown, depth = 0): unknown {
       throw new ApiError('invalid_characters');
     }
     return value.toWellFormed();
+  }
+  if (typeof value === 'number' && !Number.isFinite(value)) {
+    throw new ApiError(
+      'invalid_request',
+      'The body contains a non-finite number.',
+    );
   }
   if (typeof value !== 'object' || value === null) {
     return value;

@@ -14,6 +14,10 @@ const SECURITY_BY_ACCESS: Record<Access, RouteConfig['security']> = {
   moderator: [{bearerAuth: []}],
 };
 
+export function formatOpenApiPath({path}: Route): string {
+  return path.replace(/:(\w+)/g, '{$1}');
+}
+
 function describeSuccess({
   response,
   responseContentType,
@@ -38,7 +42,7 @@ function describeRoute(route: Route): RouteConfig {
     summary: route.summary,
     description: route.access === 'moderator' ? 'Moderators only.' : undefined,
     method: route.method,
-    path: route.path.replace(/:(\w+)/g, '{$1}'),
+    path: formatOpenApiPath(route),
     security: SECURITY_BY_ACCESS[route.access],
     request: {
       params: route.params,

@@ -11,7 +11,8 @@ import {getSuccessStatus, RawResponse, type Route} from './route';
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 
 function parsePart(schema: z.ZodType | undefined, value: unknown): unknown {
-  return schema && parseInput(schema, sanitizeInput(value));
+  const sanitizedValue = sanitizeInput(value);
+  return schema && parseInput(schema, sanitizedValue);
 }
 
 function getLanguage(request: Request): Language {

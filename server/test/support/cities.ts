@@ -41,3 +41,14 @@ export async function insertCities(
     );
   }
 }
+
+/** Inserts the default cities, with a confirmed office address for Sânpetru. */
+export async function insertCitiesWithOffice(
+  database: Queryable,
+): Promise<void> {
+  await insertCities(database);
+  await database.query(
+    `INSERT INTO town_halls (siruta, email, is_confirmed) VALUES ($1, 'office@hotar.example', true)`,
+    [SANPETRU.siruta],
+  );
+}

@@ -1,4 +1,4 @@
-import polylineCodec from '@googlemaps/polyline-codec';
+import {createRequire} from 'node:module';
 import {
   calculateDistance,
   convertToStereo70,
@@ -7,6 +7,10 @@ import {
 } from '@hotar/core';
 
 import type {RouteProvider} from '../../src/routing/routeProvider';
+
+// Node finds no named exports in this UMD package, and Vitest no default export.
+const polylineCodec: typeof import('@googlemaps/polyline-codec') =
+  createRequire(import.meta.url)('@googlemaps/polyline-codec');
 
 const SPEED_MPS = 50 / 3.6;
 

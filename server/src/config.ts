@@ -9,7 +9,7 @@ const databaseEnvironmentSchema = z.object({
 });
 
 const environmentSchema = databaseEnvironmentSchema.extend({
-  DATABASE_POOL_SIZE: countSchema.default(10),
+  DATABASE_POOL_SIZE: countSchema.min(2).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   PUBLIC_URL: z.url({protocol: /^https?$/}),

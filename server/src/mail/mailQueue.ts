@@ -4,6 +4,7 @@ import type {Pool, PoolClient} from 'pg';
 import PgBoss from 'pg-boss';
 import type {Logger} from 'pino';
 
+import {runInTransaction} from '../database/pool';
 import {MailSendError} from './mailSender';
 
 export type MailJobType =
@@ -143,11 +144,16 @@ export function createMailQueue(options: {
     register(type, handler) {
       handlers.set(type, handler);
     },
-    async open() {
-      await boss.start();
-      await boss.createQueue(DEAD_LETTER_QUEUE);
-      await boss.createQueue(MAIL_QUEUE);
-    },
+    open: () =>
+      runInTransaction(pool, async transaction => {
+        // Instances that create the queues at the same time deadlock.
+        await transaction.query(
+          `SELECT pg_advisory_xact_lock(hashtext('mail-queue'))`,
+        );
+        await boss.start();
+        await boss.createQueue(DEAD_LETTER_QUEUE);
+        await boss.createQueue(MAIL_QUEUE);
+      }),
     startWorkers() {
       workers.push(runWorker(DEAD_LETTER_QUEUE));
       for (let index = 0; index < settings.workerCount; index += 1) {

@@ -77,7 +77,7 @@ test(
 
     await openModeration(page);
     await expect(
-      getButton(page, /^Disputed field.*3 open reports.*Hidden automatically/),
+      getButton(page, /^Disputed field.*3 reports.*Hidden automatically/),
     ).toBeVisible();
     await expect
       .poll(() => readMailedText(testLogins.emails.moderator))

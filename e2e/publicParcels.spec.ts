@@ -110,7 +110,7 @@ test('an owner makes a parcel public, and private again', async ({page}) => {
   await openOwnItem(page, 'Orchard');
 
   await tapButton(page, 'Make public');
-  await expect(getText(page, 'Nobody will see')).toBeVisible();
+  await expect(getText(page, 'They will never see')).toBeVisible();
   await tapButton(page, 'Make public');
   await expect.poll(() => isPublic(items[0]!)).toBe(true);
 

@@ -22,7 +22,7 @@ import {
 } from './account';
 import {getOffsetPosition, tapMap} from './measure';
 
-/** One origin for each test, 5 km apart in the plain of Ialomița, so that tests share no viewport. */
+/** One origin for each test, 5 km apart east of Bucharest, so that tests share no viewport. */
 export function getTestOrigin(index: number): Stereo70Point {
   return {x70: 350_000, y70: 640_000 + 5000 * index};
 }

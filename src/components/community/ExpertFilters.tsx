@@ -12,7 +12,7 @@ interface ExpertFiltersProps {
 
 export function ExpertFilters({filter, onChange}: ExpertFiltersProps) {
   return (
-    <View className="gap-1.5 px-5 pb-2">
+    <View className="gap-2.5 px-5 pb-2 pt-1">
       <ExpertTypeChips
         value={filter.type}
         onChange={type => onChange({...filter, type})}

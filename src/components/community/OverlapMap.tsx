@@ -23,7 +23,7 @@ export function OverlapMap({vertices, overlaps}: OverlapMapProps) {
     <StaticMap
       points={vertices}
       accessibilityLabel={t('community.overlap.mapLabel')}
-      className="h-52 rounded-xl">
+      className="h-56 rounded-xl">
       <PublicParcelLayer parcels={overlaps.map(overlap => overlap.parcel)} />
       <ParcelShape points={vertices} />
       {overlaps

@@ -44,7 +44,7 @@ export function ParcelSummary({
       title={parcel.name}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<ShapeThumbnail points={points} />}>
-      <AppText variant="secondary" isNumeric>
+      <AppText variant="secondary">
         {t('community.parcel.id', {parcelId: formatParcelId(parcel.id)})}
       </AppText>
       {children}

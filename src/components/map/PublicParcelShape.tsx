@@ -12,6 +12,14 @@ interface PublicParcelShapeProps {
   onPress?: (parcel: PublicParcel) => void;
 }
 
+const SIZE_CLASS_COUNT = Z_INDEX.casing - Z_INDEX.publicParcel;
+
+/** A smaller parcel is drawn above a larger one, so that it can be tapped where they overlap. */
+function getZIndex({areaM2}: PublicParcel): number {
+  const sizeClass = Math.floor(Math.log2(areaM2) / 2);
+  return Z_INDEX.publicParcel + Math.max(0, SIZE_CLASS_COUNT - 1 - sizeClass);
+}
+
 /** One polygon without a casing, because the phone's map slows down beyond 300 shapes. */
 export const PublicParcelShape = memo(function PublicParcelShape({
   parcel,
@@ -26,7 +34,7 @@ export const PublicParcelShape = memo(function PublicParcelShape({
       strokeColor={isSelected ? colors.white : colors.map.public}
       strokeWidth={isSelected ? 3.5 : 1.5}
       fillColor={isSelected ? colors.map.selectedFill : colors.map.publicFill}
-      zIndex={Z_INDEX.publicParcel}
+      zIndex={getZIndex(parcel)}
       onPress={onPress && (() => onPress(parcel))}
     />
   );

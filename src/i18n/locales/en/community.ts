@@ -13,13 +13,14 @@ export const community = {
   publish: {
     title: 'Make this parcel public?',
     message:
-      'Neighbours see where your land lies, which helps avoid boundary disputes. You can make it private again at any time.',
-    visible: 'Anyone will see its outline on the map, and this',
-    neverVisible: 'Nobody will see',
+      'It helps neighbours avoid boundary disputes. You can make it private again at any time.',
+    visible: 'Anyone will see',
+    neverVisible: 'They will never see',
     owners: 'Owner names, your account or e-mail',
     notes: 'Your note and deed details',
     measurement: 'When you measured, or how accurately',
-    nameHint: 'If the name says who you are, rename the parcel first.',
+    nameHint:
+      'Its outline appears on the map. If its name says who you are, rename it first.',
     needsAccount: 'It appears on the map after you sign in.',
     staysHidden: 'It stays hidden until a moderator restores it.',
     confirm: 'Make public',

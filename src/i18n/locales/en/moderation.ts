@@ -15,8 +15,8 @@ export const moderation = {
     noReportsHint: 'Parcels that users report appear here.',
     noHidden: 'No hidden parcels',
     noHiddenHint: 'Hidden parcels appear here, and you can restore them.',
-    reportCount_one: '{{count, integer}} open report',
-    reportCount_other: '{{count, integer}} open reports',
+    reportCount_one: '{{count, integer}} report',
+    reportCount_other: '{{count, integer}} reports',
     privateParcel: 'Private parcel',
     privateHint:
       'The owner has made it private, so its name and outline are not shown. Your decision applies if it becomes public again.',

@@ -16,9 +16,9 @@ export const moderation = {
     noReportsHint: 'Aici apar parcelele raportate de utilizatori.',
     noHidden: 'Nicio parcelă ascunsă',
     noHiddenHint: 'Aici apar parcelele ascunse, pe care le poți reafișa.',
-    reportCount_one: '{{count, integer}} raportare deschisă',
-    reportCount_few: '{{count, integer}} raportări deschise',
-    reportCount_other: '{{count, integer}} de raportări deschise',
+    reportCount_one: '{{count, integer}} raportare',
+    reportCount_few: '{{count, integer}} raportări',
+    reportCount_other: '{{count, integer}} de raportări',
     privateParcel: 'Parcelă privată',
     privateHint:
       'Proprietarul a făcut-o privată, așa că denumirea și conturul nu se văd. Decizia ta se aplică dacă redevine publică.',
@@ -32,7 +32,7 @@ export const moderation = {
     dismissReport: 'Respinge: {{reason}}',
     dismissAll: 'Respinge tot',
     dismissed: 'Respingere salvată',
-    hide: 'Ascunde parcela',
+    hide: 'Ascunde',
     hideTitle: 'Ascunzi această parcelă?',
     hideMessage:
       'Dispare de pe harta publică, iar raportările deschise se închid. Proprietarul o păstrează și vede de ce este ascunsă.',

@@ -28,6 +28,7 @@ export class RecordTable {
   private readonly pendingIndex: PendingIndex;
   private readonly spatialIndex: SpatialIndex;
   private isFullyCached = false;
+  private isLatestParcelDeleted = false;
   private batchDepth = 0;
   private hasUnreportedChange = false;
 
@@ -114,7 +115,7 @@ export class RecordTable {
       run();
     } finally {
       this.batchDepth -= 1;
-      this.reportChange();
+      this.completeBatch();
     }
   }
 
@@ -124,14 +125,9 @@ export class RecordTable {
     previousItem: Item | null | undefined,
   ): void {
     this.cache.set(id, record);
-    try {
-      this.updateIndexesAfterWrite(id, record, previousItem);
-    } catch {
-      // The record is stored, so the write has succeeded. Readers skip the
-      // stale entries, and the latest parcel is only a hint for the map.
-    }
+    runBestEffort(() => this.updateIndexesAfterWrite(id, record, previousItem));
     this.hasUnreportedChange = true;
-    this.reportChange();
+    this.completeBatch();
   }
 
   private updateIndexesAfterWrite(
@@ -156,7 +152,7 @@ export class RecordTable {
     if (item) {
       this.offerLatestParcel(item);
     } else if (this.storage.read(LATEST_PARCEL_KEY) === id) {
-      this.rebuildLatestParcel();
+      this.isLatestParcelDeleted = true;
     }
   }
 
@@ -180,11 +176,25 @@ export class RecordTable {
     }
   }
 
-  private reportChange(): void {
-    if (this.batchDepth === 0 && this.hasUnreportedChange) {
-      this.hasUnreportedChange = false;
-      this.changes.emit();
+  private completeBatch(): void {
+    if (this.batchDepth > 0 || !this.hasUnreportedChange) {
+      return;
     }
+    if (this.isLatestParcelDeleted) {
+      this.isLatestParcelDeleted = false;
+      runBestEffort(() => this.rebuildLatestParcel());
+    }
+    this.hasUnreportedChange = false;
+    this.changes.emit();
+  }
+}
+
+/** For index upkeep after the record is stored, when the write has already succeeded. */
+function runBestEffort(updateIndex: () => void): void {
+  try {
+    updateIndex();
+  } catch {
+    // Readers skip stale entries, and the latest parcel is only a hint for the map.
   }
 }
 

@@ -13,7 +13,6 @@ import {DeleteAccountRow} from './components/DeleteAccountRow';
 import {ExportAllRow} from './components/ExportAllRow';
 import {PreferencesSection} from './components/PreferencesSection';
 import {SignedOutCard} from './components/SignedOutCard';
-import {SignOutRow} from './components/SignOutRow';
 
 export function SettingsScreen() {
   const {t} = useTranslation();
@@ -29,7 +28,6 @@ export function SettingsScreen() {
       <Divider />
       <Section title={t('account.settings.data')}>
         <ExportAllRow />
-        {user && <SignOutRow />}
         {user && <DeleteAccountRow user={user} />}
       </Section>
       <AppText variant="secondary" className="text-center">

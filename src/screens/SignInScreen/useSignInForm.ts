@@ -7,6 +7,7 @@ import {
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import {z} from 'zod';
 
 import {getReasonCode, isTransientError} from '@/api/reasonCode';
@@ -49,6 +50,7 @@ export function useSignInForm(completeSignIn: CompleteSignIn) {
   const passwordRequest = useMutation({
     // The password must not stay in the cache.
     gcTime: 0,
+    onMutate: () => Keyboard.dismiss(),
     mutationFn: async (body: {email: string; password: string}) => {
       const {data} = await MODES[mode].sendRequest({client, body});
       await completeSignIn(data);
@@ -64,6 +66,7 @@ export function useSignInForm(completeSignIn: CompleteSignIn) {
 
   const linkRequest = useMutation({
     mutationFn: (email: string) => requestMagicLink({client, body: {email}}),
+    onMutate: () => Keyboard.dismiss(),
     onSuccess: (_response, email) => setLinkEmail(email),
   });
 

@@ -8,7 +8,7 @@ export const account = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signIn: {
-    title: 'Your account',
+    title: 'Your Hotar account',
     purpose:
       'An account keeps your measurements safe and lets you send them to the town hall.',
     signIn: 'Sign in',
@@ -80,7 +80,7 @@ export const account = {
   settings: {
     title: 'Settings',
     account: 'Account',
-    signedOutTitle: 'You have no account on this phone',
+    signedOutTitle: 'You are not signed in',
     signedOutMessage:
       'Your measurements exist only here. Sign in to keep them safe, share them and send them to the town hall.',
     confirmed: 'Confirmed',
@@ -132,6 +132,10 @@ export const account = {
       '{{count, integer}} item is not synced yet. It stays on this phone only, and is sent when you sign in to this account again.',
     unsynced_other:
       '{{count, integer}} items are not synced yet. They stay on this phone only, and are sent when you sign in to this account again.',
+    queued_one:
+      '{{count, integer}} e-mail is waiting, and is not sent until you sign in again.',
+    queued_other:
+      '{{count, integer}} e-mails are waiting, and are not sent until you sign in again.',
     done: 'You are signed out',
   },
   deleteAccount: {

@@ -8,7 +8,7 @@ export const account = {
   showPassword: 'Arată parola',
   hidePassword: 'Ascunde parola',
   signIn: {
-    title: 'Contul tău',
+    title: 'Contul tău Hotar',
     purpose:
       'Cu un cont, măsurătorile tale sunt în siguranță și le poți trimite la primărie.',
     signIn: 'Intră în cont',
@@ -84,7 +84,7 @@ export const account = {
   settings: {
     title: 'Setări',
     account: 'Cont',
-    signedOutTitle: 'Nu ai un cont pe acest telefon',
+    signedOutTitle: 'Nu ai intrat în cont',
     signedOutMessage:
       'Măsurătorile tale există doar aici. Intră în cont ca să nu le pierzi și să le poți trimite altora sau la primărie.',
     confirmed: 'Confirmată',
@@ -140,6 +140,12 @@ export const account = {
       '{{count, integer}} măsurători nu sunt încă sincronizate. Rămân doar pe acest telefon și se trimit când intri din nou în acest cont.',
     unsynced_other:
       '{{count, integer}} de măsurători nu sunt încă sincronizate. Rămân doar pe acest telefon și se trimit când intri din nou în acest cont.',
+    queued_one:
+      'Un e-mail așteaptă și nu se trimite până nu intri din nou în cont.',
+    queued_few:
+      '{{count, integer}} e-mailuri așteaptă și nu se trimit până nu intri din nou în cont.',
+    queued_other:
+      '{{count, integer}} de e-mailuri așteaptă și nu se trimit până nu intri din nou în cont.',
     done: 'Ai ieșit din cont',
   },
   deleteAccount: {

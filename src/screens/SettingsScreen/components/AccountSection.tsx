@@ -14,6 +14,7 @@ import {useStackNavigation} from '@/hooks/useStackNavigation';
 import type {User} from '@/sync/session';
 
 import {AnonymousItemsRow} from './AnonymousItemsRow';
+import {SignOutRow} from './SignOutRow';
 import {SyncStatusNotice} from './SyncStatusNotice';
 
 export function AccountSection({user}: {user: User}) {
@@ -67,6 +68,7 @@ export function AccountSection({user}: {user: User}) {
             onPress={() => navigation.navigate('Moderation')}
           />
         )}
+        <SignOutRow />
       </Section>
       <Divider />
     </>

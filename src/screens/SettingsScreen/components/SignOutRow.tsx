@@ -7,7 +7,9 @@ import {ListRow} from '@/components/ListRow';
 import {ConfirmSheet} from '@/components/modals/ConfirmSheet';
 import {Notice} from '@/components/Notice';
 import {ReasonNotice} from '@/components/ReasonNotice';
+import {useAccount} from '@/hooks/useAccount';
 import {useDisclosure} from '@/hooks/useDisclosure';
+import {useObservable} from '@/hooks/useObservable';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSyncStatus} from '@/hooks/useSyncStatus';
 import {useToast} from '@/hooks/useToast';
@@ -17,6 +19,9 @@ export function SignOutRow() {
   const runtime = useRuntime();
   const sheet = useDisclosure();
   const {pendingCount} = useSyncStatus();
+  const queuedCount = useObservable(useAccount().outbox.entries).filter(
+    entry => !entry.failureCode,
+  ).length;
   const {showToast} = useToast();
   const signOut = useMutation({
     mutationFn: () => runtime.signOut(),
@@ -42,6 +47,12 @@ export function SignOutRow() {
           <Notice
             tone="warning"
             message={t('account.signOut.unsynced', {count: pendingCount})}
+          />
+        )}
+        {queuedCount > 0 && (
+          <Notice
+            tone="warning"
+            message={t('account.signOut.queued', {count: queuedCount})}
           />
         )}
         <ReasonNotice

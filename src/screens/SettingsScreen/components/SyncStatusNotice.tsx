@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '@/components/Notice';
+import {useGuardedAction} from '@/hooks/useGuardedAction';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useItemActions} from '@/hooks/useItemActions';
 import {useSession} from '@/hooks/useSession';
@@ -18,6 +19,8 @@ export function SyncStatusNotice() {
   const isOnline = useIsOnline();
   const {errorCode, isSyncing, pendingCount} = useSyncStatus();
   const {retrySync} = useItemActions();
+  const runGuardedAction = useGuardedAction();
+  const retry = () => runGuardedAction(retrySync);
   const pendingText =
     pendingCount > 0
       ? t('account.sync.pending', {count: pendingCount})
@@ -55,7 +58,7 @@ export function SyncStatusNotice() {
         tone="error"
         title={pendingText}
         message={translateReasonCode(t, errorCode)}
-        action={{label: t('common.retry'), onPress: () => retrySync()}}
+        action={{label: t('common.retry'), onPress: retry}}
       />
     );
   }
@@ -64,7 +67,7 @@ export function SyncStatusNotice() {
       tone="warning"
       icon={RefreshCw}
       message={pendingText}
-      action={{label: t('account.sync.syncNow'), onPress: () => retrySync()}}
+      action={{label: t('account.sync.syncNow'), onPress: retry}}
     />
   ) : (
     <Notice

@@ -6,19 +6,19 @@ import {EmailField} from '@/components/account/EmailField';
 import {PasswordField} from '@/components/account/PasswordField';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
 import {ReasonNotice} from '@/components/ReasonNotice';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {SegmentedControl} from '@/components/SegmentedControl';
-import {useSession} from '@/hooks/useSession';
+import {useIsKeyboardOpen} from '@/hooks/useIsKeyboardOpen';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 
 import type {SignInForm} from '../useSignInForm';
+import {SignInIntroduction} from './SignInIntroduction';
 
 export function CredentialsStep({form}: {form: SignInForm}) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const isExpired = useSession().status === 'expired';
+  const isKeyboardOpen = useIsKeyboardOpen();
   const isSignUp = form.mode === 'signUp';
 
   return (
@@ -36,15 +36,17 @@ export function CredentialsStep({form}: {form: SignInForm}) {
             isLoading={form.isSubmitting}
             onPress={form.submit}
           />
+          {!isKeyboardOpen && (
+            <Button
+              variant="text"
+              className="-mb-2"
+              label={t('account.signIn.skip')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
         </>
       }>
-      {isExpired ? (
-        <Notice tone="warning" message={t('account.signIn.expired')} />
-      ) : (
-        <AppText className="text-gray-70">
-          {t('account.signIn.purpose')}
-        </AppText>
-      )}
+      <SignInIntroduction />
       <SegmentedControl
         value={form.mode}
         onChange={form.changeMode}
@@ -67,7 +69,7 @@ export function CredentialsStep({form}: {form: SignInForm}) {
         label={t('account.password')}
         onSubmitEditing={form.submit}
       />
-      <View className="gap-2 pt-2">
+      <View className="gap-2">
         <AppText variant="secondary" className="text-center">
           {t(
             isSignUp
@@ -76,6 +78,7 @@ export function CredentialsStep({form}: {form: SignInForm}) {
           )}
         </AppText>
         <Button
+          isCompact
           variant="secondary"
           icon={Mail}
           label={t('account.signIn.requestLink')}
@@ -83,20 +86,13 @@ export function CredentialsStep({form}: {form: SignInForm}) {
           onPress={() => void form.requestLink()}
         />
       </View>
-      <View className="-mb-4 grow justify-end">
-        {isSignUp && (
-          <Button
-            variant="text"
-            label={t('account.signIn.privacy')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
-        )}
+      {isSignUp && (
         <Button
           variant="text"
-          label={t('account.signIn.skip')}
-          onPress={() => navigation.goBack()}
+          label={t('account.signIn.privacy')}
+          onPress={() => navigation.navigate('Privacy')}
         />
-      </View>
+      )}
     </ScreenFrame>
   );
 }

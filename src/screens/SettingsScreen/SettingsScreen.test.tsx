@@ -1,0 +1,66 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {createFakeServices} from '../../../dev/fakes';
+import {createNewParcel, createNewPoint} from '../../../test/itemFixtures';
+import {advanceTime, renderApp} from '../../../test/renderApp';
+import {createCredentials} from '../../../test/userFixtures';
+import {createRuntime} from '../../sync/runtime';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceTime(0);
+  await advanceTime(100);
+}
+
+async function openSettings({credentials, items} = {}) {
+  const {services, device} = createFakeServices({
+    state: {isAirplaneMode: true},
+  });
+  if (credentials) {
+    await createRuntime(services).signIn(credentials);
+  }
+  await renderApp(services, {items});
+  await press('button', 'Settings');
+  return device;
+}
+
+test('signing out offline warns with the number of unsynced items', async () => {
+  await openSettings({
+    credentials: createCredentials(),
+    items: [createNewParcel(), createNewPoint()],
+  });
+
+  await press('button', 'Sign out');
+
+  expect(screen.getByText(/^2 items are not synced yet/)).toBeOnTheScreen();
+});
+
+test('crash reports are off until the user consents', async () => {
+  const device = await openSettings();
+  expect(device.log.isCrashReportingEnabled).toBe(false);
+
+  await press('switch', /Send crash reports/);
+
+  expect(device.log.isCrashReportingEnabled).toBe(true);
+});
+
+test('the chosen language replaces that of the phone', async () => {
+  await openSettings();
+
+  await press('button', /^Language/);
+  await press('radio', 'Română');
+
+  expect(screen.getByText('Setări')).toBeOnTheScreen();
+});
+
+test.each([
+  ['moderator', 1],
+  ['user', 0],
+])('role %s gets %i Moderation rows', async (role, rowCount) => {
+  await openSettings({credentials: createCredentials({role})});
+
+  expect(screen.queryAllByText('Moderation')).toHaveLength(rowCount);
+});

@@ -111,7 +111,7 @@ test.describe('coordinates', () => {
     await setClipboardText(page, `44°25'36.5"N 26°06'09.0"E`);
     await tapButton(page, 'Paste');
 
-    await expect(getText(page, '44.4268056°')).toBeVisible();
+    await expect(getText(page, /^44\.4268056°$/)).toBeVisible();
   });
 
   test('a recent search survives a restart', async ({page}) => {

@@ -12,6 +12,9 @@ interface Candidate {
   pair: ValuePair;
 }
 
+/** A height, a length or another coordinate, as opposed to a point name such as `12` or `1.2`. */
+const MEASUREMENT_CELL = /^-?\d+[.,]\d{2,}$/;
+
 const hasFraction = (text: string) => /[.,]\d/.test(text);
 const hasTwoReadings = (text: string) => parseNumberReadings(text).length === 2;
 
@@ -88,13 +91,21 @@ function selectDegreeCandidate(
   );
 }
 
+/** Two values of one system, as opposed to a lone coordinate beside a length. */
+function isOutOfRangeCandidate({texts, pair}: Candidate): boolean {
+  const areMetres = pair.every(value => Math.abs(value) >= 10_000);
+  const areDegrees =
+    pair.every(value => Math.abs(value) <= 180) && texts.every(hasFraction);
+  return (areMetres || areDegrees) && !isPlausiblePair(pair);
+}
+
 function findLabel(
   {cells, isSplitAtSpaces}: SplitLine,
   candidate: Candidate,
 ): string | undefined {
   const leadingCells = cells
     .slice(0, candidate.startIndex)
-    .filter(cell => cell !== '');
+    .filter(cell => cell !== '' && !MEASUREMENT_CELL.test(cell));
   if (leadingCells.length > 0) {
     return isSplitAtSpaces
       ? leadingCells.join(' ')
@@ -153,11 +164,7 @@ export function readColumnRow(
     }
   }
   for (const split of splits) {
-    const outOfRange = split.candidates.find(
-      ({texts, pair}) =>
-        !isPlausiblePair(pair) &&
-        texts.every(text => /[.,]\d|\d{5}/.test(text)),
-    );
+    const outOfRange = split.candidates.find(isOutOfRangeCandidate);
     if (outOfRange) {
       return createRow(line, split, outOfRange);
     }

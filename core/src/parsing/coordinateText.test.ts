@@ -28,6 +28,8 @@ describe('parseCoordinateText', () => {
       ['| 3 | 330000.50 | 590000.25 |', '3'],
       ['250001 330000.50 590000.25', '250001'],
       ['330000.5,590000.25,fântână', 'fântână'],
+      ['512.30;330000.5;590000.25;P2', 'P2'],
+      ['3.3000050e+05 5.9000025e+05', undefined],
       ['N1;330000.5;590000.25;E2', 'N1'],
       ['4\t330000.5\t590000.25\t45.5\t26.5', '4'],
     ])('reads the Stereo 70 row %j', (line, label) => {
@@ -67,6 +69,7 @@ describe('parseCoordinateText', () => {
       [`44°25'36"N 26° 06' O9"E`, 'unreadable_line'],
       [`44°75'36"N 26°06'09"E`, 'unreadable_line'],
       ['1;3.3E+05;5.9E+05', 'unreadable_line'],
+      ['1,#N/A,590000.25,50.00', 'unreadable_line'],
       ['hello', 'unreadable_line'],
       ['1 330000 590000 5 330100 590100', 'ambiguous_line'],
       ['201 330 500 590 250', 'ambiguous_line'],
@@ -209,6 +212,7 @@ describe('parseCoordinateText', () => {
 
     it.each([
       ['too_many_points', createRows(LIMITS.pointsPerCoordinateFile + 1)],
+      ['not_a_table', 'Lorem ipsum\n'.repeat(101)],
       ['text_too_large', 'x'.repeat(LIMITS.coordinateFileBytes + 1)],
       ['unsupported_encoding', [...ROW_A].join('\0')],
     ])('refuses the whole text with %s', (code, text) => {

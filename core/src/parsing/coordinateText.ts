@@ -10,13 +10,18 @@ import {
 import {classifyLine, type ClassifiedLine} from './lines';
 import {normalizeTypography} from './numbers';
 
+const REFUSAL_CODES = [
+  'text_too_large',
+  'too_many_points',
+  'not_a_table',
+  'unsupported_encoding',
+] as const;
+
 export type CoordinateTextErrorCode =
   | 'unreadable_line'
   | 'ambiguous_line'
   | 'outside_romania'
-  | 'text_too_large'
-  | 'too_many_points'
-  | 'unsupported_encoding';
+  | (typeof REFUSAL_CODES)[number];
 
 export interface CoordinateTextError {
   /** One-based. An error that refuses the whole text is the only error of its result. */
@@ -32,8 +37,15 @@ export interface CoordinateTextResult {
 }
 
 const MAX_LABEL_LENGTH = 40;
+/** With this many more unread lines than points, the text is some other document. */
+const MAX_EXCESS_UNREAD_LINES = 100;
 /** Leaves room for a side length and a blank line after every point, and for titles. */
 const MAX_LINE_COUNT = 4 * LIMITS.pointsPerCoordinateFile;
+
+/** Tests whether `error` is about the whole text instead of one line. */
+export function isTextRefusal(error: CoordinateTextError): boolean {
+  return REFUSAL_CODES.some(code => code === error.code);
+}
 
 /** Splits `text` into the lines that `CoordinateTextError.lineNumber` counts. */
 export function splitTextLines(text: string): string[] {
@@ -47,24 +59,31 @@ function createRefusal(
   return {points: [], errors: [{lineNumber, code}]};
 }
 
-/** Stops after the first row beyond the limit. */
-function classifyLines(lines: string[]): {
-  classified: ClassifiedLine[];
-  rowCount: number;
-} {
+/** Stops at the first line that exceeds a limit, and returns that refusal instead. */
+function classifyLines(
+  lines: string[],
+): ClassifiedLine[] | CoordinateTextResult {
   const classified: ClassifiedLine[] = [];
   let rowCount = 0;
+  let unreadCount = 0;
   let previousText = '';
   for (const rawLine of lines) {
     const line = normalizeTypography(rawLine).trim();
     const result = classifyLine(line, previousText);
     classified.push(result);
     previousText = result.type === 'text' ? line : '';
-    if (result.type === 'row' && ++rowCount > LIMITS.pointsPerCoordinateFile) {
-      break;
+    rowCount += Number(result.type === 'row');
+    unreadCount += Number(
+      ['text', 'damaged', 'ambiguous'].includes(result.type),
+    );
+    if (rowCount > LIMITS.pointsPerCoordinateFile) {
+      return createRefusal('too_many_points', classified.length);
+    }
+    if (unreadCount > rowCount + MAX_EXCESS_UNREAD_LINES) {
+      return createRefusal('not_a_table', classified.length);
     }
   }
-  return {classified, rowCount};
+  return classified;
 }
 
 function collectPoints(
@@ -139,9 +158,9 @@ export function parseCoordinateText(
   if (lines.length > MAX_LINE_COUNT) {
     return createRefusal('too_many_points');
   }
-  const {classified, rowCount} = classifyLines(lines);
-  if (rowCount > LIMITS.pointsPerCoordinateFile) {
-    return createRefusal('too_many_points', classified.length);
+  const classified = classifyLines(lines);
+  if (!Array.isArray(classified)) {
+    return classified;
   }
   const result = collectPoints(classified, isSwapped);
   const firstTextIndex = lines.findIndex(line => line.trim() !== '');

@@ -5,7 +5,7 @@ const GROUPED_NUMBER =
 /** Replaces typographic spaces, signs, quotes and degree marks with one form of each. */
 export function normalizeTypography(text: string): string {
   return text
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[^\S\t]+/g, ' ')
     .replace(/[−–—]/g, '-')
     .replace(/[º˚]/g, '°')

@@ -23,8 +23,14 @@ const ANGLE = new RegExp(
   `^(?:${VALUE_PATTERNS.angleWithSymbols}|${VALUE_PATTERNS.degreesMinutesSeconds}|${VALUE_PATTERNS.degreesMinutes})$`,
 );
 
+/** With fewer digits, as in a spreadsheet's `4.69E+05`, the value has been rounded. */
+const SCIENTIFIC_NUMBER = /^\d[.,]\d{6,}e\+?0?\d$/i;
+
 /** Reads a number with an optional metre unit; of two readings, one that can be Stereo 70 wins. */
 export function readNumericValue(text: string): number | null {
+  if (SCIENTIFIC_NUMBER.test(text)) {
+    return Number(text.replace(',', '.'));
+  }
   const readings = parseNumberReadings(text.replace(/ ?m$/i, ''));
   return readings.find(hasStereo70Magnitude) ?? readings[0] ?? null;
 }

@@ -1,7 +1,6 @@
 import {
   calculateDistance,
   formatDistance,
-  getCountyName,
   hasGridCoverage,
   type GeoPoint,
 } from '@hotar/core';
@@ -9,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useCityAt} from '@/hooks/useCityAt';
 import {useDevicePosition} from '@/hooks/useLocation';
+import {formatCity} from '@/i18n/formatCity';
 import {useLanguage} from '@/i18n/useLanguage';
 
 /** Describes where `point` lies. It changes with every fix, so use it in leaf components. */
@@ -19,7 +19,9 @@ export function useLocationDescription(point: GeoPoint) {
   const {data: city, isPending, isError} = useCityAt(point);
 
   return {
-    cityLabel: city ? `${city.name}, ${getCountyName(city.countyCode)}` : null,
+    cityLabel: city
+      ? formatCity({cityName: city.name, countyCode: city.countyCode})
+      : null,
     distanceLabel:
       position &&
       t('find.result.distance', {

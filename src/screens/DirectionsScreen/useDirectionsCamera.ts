@@ -20,7 +20,7 @@ const MIN_FIT_DISTANCE_M = 24;
 /** Shows the route, then follows the drive, then keeps the user and the target in view. */
 export function useDirectionsCamera(
   target: NavigationTarget,
-  {isNear, targetIndex, targetPoint}: StakeOut,
+  {isNear, mode, targetIndex, targetPoint}: StakeOut,
   road: RoadGuidance,
   position: GeoPoint | null,
 ) {
@@ -69,7 +69,12 @@ export function useDirectionsCamera(
   useFittedPoints(
     camera,
     points,
-    [isNear || road.status, targetIndex, position !== null, fittedStep].join(),
+    [
+      isNear ? mode : road.status,
+      targetIndex,
+      position !== null,
+      fittedStep,
+    ].join(),
   );
 
   return camera;

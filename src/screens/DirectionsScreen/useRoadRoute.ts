@@ -22,6 +22,7 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {useLanguage} from '@/i18n/useLanguage';
 
 export interface DecodedRoute extends RoadRoute {
+  endpoints: RouteEndpoints;
   roadEnd: GeoPoint;
 }
 
@@ -33,7 +34,10 @@ export type RoadGuidance = {route: DecodedRoute | null} & (
 
 const pickLatLon = ({lat, lon}: LatLon) => ({lat, lon});
 
-function decodeRoute({polyline, maneuvers}: DrivingRoute): DecodedRoute {
+function decodeRoute(
+  {polyline, maneuvers}: DrivingRoute,
+  endpoints: RouteEndpoints,
+): DecodedRoute {
   const shape = decode(polyline, ROUTE_POLYLINE_PRECISION).map(
     ([lat, lon]) => ({lat, lon}),
   );
@@ -43,22 +47,26 @@ function decodeRoute({polyline, maneuvers}: DrivingRoute): DecodedRoute {
       `Route polyline has ${shape.length} points; expected at least 2.`,
     );
   }
-  return {shape, maneuvers, roadEnd: createGeoPoint(roadEnd)};
+  return {shape, maneuvers, endpoints, roadEnd: createGeoPoint(roadEnd)};
 }
 
 function useRouteQuery(endpoints: RouteEndpoints | null) {
   const client = useApiClient();
   const language = useLanguage();
-  const body = endpoints && {
-    origin: pickLatLon(endpoints.origin),
-    destination: pickLatLon(endpoints.destination),
-    language,
-  };
   return useQuery({
-    queryKey: ['route', body],
-    queryFn: body
-      ? async ({signal}) =>
-          decodeRoute((await findRoute({client, body, signal})).data)
+    queryKey: ['route', endpoints, language],
+    queryFn: endpoints
+      ? async ({signal}) => {
+          const body = {
+            origin: pickLatLon(endpoints.origin),
+            destination: pickLatLon(endpoints.destination),
+            language,
+          };
+          return decodeRoute(
+            (await findRoute({client, body, signal})).data,
+            endpoints,
+          );
+        }
       : skipToken,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
@@ -94,9 +102,10 @@ export function useRoadRoute(current: RouteEndpoints | null): RoadGuidance {
   const isOnline = useIsOnline();
   const [requested, setRequested] = useState<RouteEndpoints | null>(null);
   const {data, error, isFetching, refetch} = useRouteQuery(requested);
-  const isOtherDestination =
-    requested && current && hasDestinationChanged(requested, current);
-  const route = (isOtherDestination ? null : data) ?? null;
+  const route =
+    data && current && !hasDestinationChanged(data.endpoints, current)
+      ? data
+      : null;
   const progress = useRouteProgress(route, current?.origin);
 
   const isFinalLeg =

@@ -2,6 +2,8 @@ import {
   formatParcelId,
   hasStereo70Magnitude,
   parseCoordinateFields,
+  parseCoordinateText,
+  splitTextLines,
   parseParcelId,
   type Language,
 } from '@hotar/core';
@@ -9,6 +11,8 @@ import {
 import type {FindQuery} from '@/atoms/find';
 
 export const SEARCH_FORMATS = ['stereo70', 'latLon', 'parcelId'] as const;
+
+export const MAX_FIELD_LENGTH = 120;
 
 export type SearchFormat = (typeof SEARCH_FORMATS)[number];
 
@@ -45,7 +49,31 @@ export function readFindForm(values: FindFormValues): FindFormResult {
   return {query: {type: 'coordinate', north, east}};
 }
 
-export function getQueryFormat(query: FindQuery): SearchFormat {
+/** Returns `table` for text that belongs in a coordinate list, and null for unrelated text. */
+export function readPastedText(text: string): FindQuery | 'table' | null {
+  const isMultiline = splitTextLines(text).length > 1;
+  if (
+    isMultiline &&
+    (text.length > MAX_FIELD_LENGTH ||
+      parseCoordinateText(text).points.length > 0)
+  ) {
+    return 'table';
+  }
+  if (text.length > MAX_FIELD_LENGTH) {
+    return null;
+  }
+  // Coordinates come first, because two six-digit values are also twelve hex digits.
+  const formats: SearchFormat[] = ['stereo70', 'parcelId'];
+  return (
+    formats
+      .map(format =>
+        readFindForm({format, north: text, east: '', parcelId: text}),
+      )
+      .find(result => 'query' in result)?.query ?? null
+  );
+}
+
+function getQueryFormat(query: FindQuery): SearchFormat {
   if (query.type === 'parcelId') {
     return 'parcelId';
   }

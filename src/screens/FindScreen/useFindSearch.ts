@@ -1,4 +1,3 @@
-import {parseCoordinateText} from '@hotar/core';
 import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +13,7 @@ import {useServices} from '@/services';
 import {
   createFormValues,
   readFindForm,
+  readPastedText,
   type FindFormValues,
   type SearchFormat,
 } from './findForm';
@@ -73,19 +73,11 @@ export function useFindSearch() {
 
   async function paste() {
     const text = (await clipboard.getText()).trim();
-    const {points, errors} = parseCoordinateText(text);
-    if (points.length + errors.length > 1 && points.length > 0) {
+    const pastedQuery = readPastedText(text);
+    if (pastedQuery === 'table') {
       navigation.navigate('CoordinateList', {text});
-      return;
-    }
-    const formats: SearchFormat[] = ['parcelId', 'stereo70'];
-    const pasted = formats
-      .map(format =>
-        readFindForm({format, north: text, east: '', parcelId: text}),
-      )
-      .find(result => 'query' in result);
-    if (pasted) {
-      search(pasted.query);
+    } else if (pastedQuery) {
+      search(pastedQuery);
     } else {
       showErrorToast(t('find.form.nothingToPaste'));
     }

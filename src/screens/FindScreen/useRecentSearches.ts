@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 
 import {recentSearchesAtom, type FindQuery} from '@/atoms/find';
 
-const MAX_RECENT_SEARCH_COUNT = 10;
+const MAX_RECENT_SEARCH_COUNT = 6;
 
 const isSameQuery = (first: FindQuery, second: FindQuery) =>
   JSON.stringify(first) === JSON.stringify(second);

@@ -14,7 +14,7 @@ export const find = {
       latLon: {north: '45.72272', east: '25.64018'},
     },
     parcelIdHint: 'The ID is under the name of a parcel, and in its documents.',
-    nothingToPaste: 'There is nothing to paste. Copy the coordinates first.',
+    nothingToPaste: 'There are no coordinates to paste. Copy them first.',
   },
   outside: {
     title: 'Outside Romania',
@@ -109,8 +109,8 @@ export const find = {
     imprecise:
       'GPS accuracy is only {{accuracy}}, so the exact spot may be that far away.',
     instruction: {
-      walking: 'Walk {{direction}} · {{degrees}}°',
-      straightLine: 'Straight line, {{direction}} · {{degrees}}°',
+      walking: 'Walk {{direction}}\u00a0·\u00a0{{degrees}}°',
+      straightLine: 'Straight line, {{direction}}\u00a0·\u00a0{{degrees}}°',
       arrived: '{{distance}} from the spot',
     },
     headingSource: {
@@ -168,6 +168,8 @@ export const findErrors = {
   unreadable_parcel_id: 'An ID has 12 digits and letters from A to F.',
   unreadable_line: 'No pair of coordinates',
   ambiguous_line: 'More than one possible pair',
+  not_a_table:
+    'This does not look like a coordinate table. Each line needs a pair of coordinates.',
   text_too_large: 'A list can be at most 1 MB.',
   too_many_points:
     'A list can have at most {{limits.pointsPerCoordinateFile, integer}} points.',

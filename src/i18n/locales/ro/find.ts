@@ -14,7 +14,7 @@ export const find = {
       latLon: {north: '45,72272', east: '25,64018'},
     },
     parcelIdHint: 'ID-ul apare sub numele parcelei și în documentele ei.',
-    nothingToPaste: 'Nu e nimic de lipit. Copiază întâi coordonatele.',
+    nothingToPaste: 'Nu sunt coordonate de lipit. Copiază-le mai întâi.',
   },
   outside: {
     title: 'În afara României',
@@ -43,7 +43,7 @@ export const find = {
     found: 'Am găsit locul. Este afișat pe hartă.',
     edit: 'Schimbă căutarea: {{text}}',
     location: 'Locul căutat',
-    distance: 'La {{distance}} de tine',
+    distance: 'la {{distance}} de tine',
     cityUnavailable:
       'Județul și localitatea apar când există legătură cu serverul.',
     beyondBorder: 'Acest loc se află dincolo de granița României.',
@@ -117,8 +117,9 @@ export const find = {
     imprecise:
       'Precizia GPS este doar de {{accuracy}}, așa că locul exact poate fi la această distanță.',
     instruction: {
-      walking: 'Mergi spre {{direction}} · {{degrees}}°',
-      straightLine: 'În linie dreaptă, spre {{direction}} · {{degrees}}°',
+      walking: 'Mergi spre {{direction}}\u00a0·\u00a0{{degrees}}°',
+      straightLine:
+        'În linie dreaptă, spre {{direction}}\u00a0·\u00a0{{degrees}}°',
       arrived: 'La {{distance}} de punct',
     },
     headingSource: {
@@ -176,6 +177,8 @@ export const findErrors = {
   unreadable_parcel_id: 'Un ID are 12 cifre și litere de la A la F.',
   unreadable_line: 'Nu are o pereche de coordonate',
   ambiguous_line: 'Are mai multe perechi posibile',
+  not_a_table:
+    'Nu pare un tabel de coordonate. Fiecare rând trebuie să aibă o pereche de coordonate.',
   text_too_large: 'O listă poate avea cel mult 1 MB.',
   too_many_points:
     'O listă poate avea cel mult {{limits.pointsPerCoordinateFile, integer}} de puncte.',

@@ -1,4 +1,8 @@
-import {splitTextLines, type CoordinateTextError} from '@hotar/core';
+import {
+  isTextRefusal,
+  splitTextLines,
+  type CoordinateTextError,
+} from '@hotar/core';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,11 +15,6 @@ import {translateReasonCode} from '@/i18n/translateReasonCode';
 const INITIAL_COUNT = 5;
 const PAGE_SIZE = 50;
 const MAX_EXCERPT_LENGTH = 120;
-const WHOLE_TEXT_CODES = [
-  'text_too_large',
-  'too_many_points',
-  'unsupported_encoding',
-];
 
 interface LineErrorsProps {
   text: string;
@@ -31,7 +30,7 @@ export function LineErrors({text, errors}: LineErrorsProps) {
   if (!firstError) {
     return null;
   }
-  if (WHOLE_TEXT_CODES.includes(firstError.code)) {
+  if (isTextRefusal(firstError)) {
     return (
       <Notice tone="error" message={translateReasonCode(t, firstError.code)} />
     );

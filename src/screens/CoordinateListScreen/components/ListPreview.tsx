@@ -44,7 +44,7 @@ export function ListPreview({
         points={points}
         accessibilityLabel={t('find.list.mapLabel')}
         onCameraIdle={setViewport}
-        className="h-52 rounded-xl">
+        className="h-48 rounded-xl">
         <TargetLayer points={points} isParcel={isParcel} viewport={viewport} />
       </StaticMap>
       <LocationSummary point={center} title={title} />

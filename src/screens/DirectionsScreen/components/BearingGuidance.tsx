@@ -17,8 +17,8 @@ import {useHeading} from '../useHeading';
 import {useSpokenGuidance} from '../useSpokenGuidance';
 import {CompassDial} from './CompassDial';
 
-const LARGE_DIAL_SIZE = 200;
-const SMALL_DIAL_SIZE = 120;
+const STACKED_DIAL_SIZE = 200;
+const DIAL_SIZES = {straightLine: 104, walking: 112, arrived: 72};
 /** On a shorter screen the dial stands beside the text, to leave room for the map. */
 const MIN_STACKED_HEIGHT = 740;
 
@@ -78,7 +78,7 @@ export function BearingGuidance({
         isStacked ? 'gap-2' : 'flex-row gap-4',
       )}>
       <CompassDial
-        size={isStacked ? LARGE_DIAL_SIZE : SMALL_DIAL_SIZE}
+        size={isStacked ? STACKED_DIAL_SIZE : DIAL_SIZES[phase]}
         headingDeg={trueHeadingDeg}
         bearingDeg={trueBearingDeg}
         hasArrived={hasArrived}
@@ -94,9 +94,7 @@ export function BearingGuidance({
           )}>
           {hasArrived ? t('find.directions.reached') : distance}
         </AppText>
-        <AppText
-          isNumeric
-          className={mergeClasses('text-gray-70', alignmentClass)}>
+        <AppText className={mergeClasses('text-gray-70', alignmentClass)}>
           {instruction}
         </AppText>
         {phase !== 'straightLine' && (

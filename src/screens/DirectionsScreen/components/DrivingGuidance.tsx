@@ -92,7 +92,7 @@ export function DrivingGuidance({
     <>
       <View
         accessible
-        className="flex-row items-center gap-4 rounded-xl bg-brand-10 p-4">
+        className="flex-row items-center gap-3 rounded-xl bg-brand-10 px-4 py-3">
         <Icon size={44} strokeWidth={2.25} color={colors.brand[50]} />
         <View className="flex-1">
           <AppText variant="result" isNumeric>
@@ -112,10 +112,10 @@ export function DrivingGuidance({
             })}
           </AppText>
         )}
+        <AppText variant="label" className="text-center font-regular">
+          {t('find.directions.roadCredit')}
+        </AppText>
       </View>
-      <AppText variant="label" className="text-center font-regular">
-        {t('find.directions.roadCredit')}
-      </AppText>
     </>
   );
 }

@@ -4,9 +4,11 @@ import {Platform, View, type KeyboardTypeOptions} from 'react-native';
 
 import {FormTextField} from '@/components/FormTextField';
 
-import type {FindFormValues, SearchFormat} from '../findForm';
-
-const MAX_FIELD_LENGTH = 120;
+import {
+  MAX_FIELD_LENGTH,
+  type FindFormValues,
+  type SearchFormat,
+} from '../findForm';
 
 /** Degrees, minutes and seconds need a space, which the decimal pad of iOS lacks. */
 const KEYBOARD_TYPES: Record<'stereo70' | 'latLon', KeyboardTypeOptions> = {

@@ -6,8 +6,6 @@ export default defineConfig({
   test: {
     include: ['{src,test,dev}/**/*.test.ts'],
     server: {deps: {inline: ['@hotar/core']}},
-    // Worker threads inherit these, and load their TypeScript without Vite.
-    execArgv: ['--import', 'tsx', '--preserve-symlinks'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -39,7 +39,7 @@ export async function createContext(
   return {
     mailQueue,
     sendMail,
-    documentRenderer: createDocumentRenderer(),
+    documentRenderer: createDocumentRenderer(logger),
     routeProvider,
     config,
     logger,

@@ -34,8 +34,8 @@ export interface RequestLetter {
 }
 
 const VISIBLE_CNP_DIGIT_COUNT = 3;
-const BLANK_LINE = '_'.repeat(26);
-const LONG_BLANK_LINE = '_'.repeat(48);
+const BLANK_LINE = '_'.repeat(32);
+const LONG_BLANK_LINE = '_'.repeat(64);
 
 const REQUESTS = [
   'să dispuneți înregistrarea gratuită a terenului în cadrul Programului național de cadastru și carte funciară sau includerea lui într-un viitor sector cadastral;',
@@ -65,8 +65,14 @@ export function formatTownHallName(
     : `Primăria ${cityName}`;
 }
 
-function formatField(value: string | null | undefined, blank = BLANK_LINE) {
-  return convertToSingleLine(value ?? '') || blank;
+/** A no-break space keeps a blank on the line of its label. */
+function formatField(
+  label: string,
+  value: string | null | undefined,
+  blank = BLANK_LINE,
+): string {
+  const text = convertToSingleLine(value ?? '');
+  return text ? `${label} ${text}` : `${label}\u00A0${blank}`;
 }
 
 function createAddresseeLines({cityName, countyCode}: ExportItem): string[] {
@@ -78,12 +84,16 @@ function createAddresseeLines({cityName, countyCode}: ExportItem): string[] {
 function createIntroduction(applicant: Applicant): string {
   const hasAddressField = applicant.postalAddress || !applicant.cnp;
   const clauses = [
-    `Subsemnatul/Subsemnata ${formatField(applicant.name, LONG_BLANK_LINE)}`,
-    `CNP ${formatField(applicant.cnp)}`,
+    formatField('Subsemnatul/Subsemnata', applicant.name, LONG_BLANK_LINE),
+    formatField('CNP', applicant.cnp),
     hasAddressField &&
-      `cu adresa de corespondență ${formatField(applicant.postalAddress, LONG_BLANK_LINE)}`,
-    `telefon ${formatField(applicant.phone)}`,
-    `e-mail ${formatField(applicant.email)}`,
+      formatField(
+        'cu adresa de corespondență',
+        applicant.postalAddress,
+        LONG_BLANK_LINE,
+      ),
+    formatField('telefon', applicant.phone),
+    formatField('e-mail', applicant.email),
     'vă adresez această cerere cu privire la următorul teren:',
   ];
   return clauses.filter(Boolean).join(', ');
@@ -116,6 +126,6 @@ export function createRequestLetter({
       'Având în vedere Legea cadastrului și a publicității imobiliare nr. 7/1996, vă rog:',
     requests: REQUESTS,
     closingParagraphs: CLOSING_PARAGRAPHS,
-    signatureName: formatField(applicant.name),
+    signatureName: convertToSingleLine(applicant.name ?? '') || BLANK_LINE,
   };
 }

@@ -1,6 +1,6 @@
 import {parseArgs} from 'node:util';
 
-import {OperatorError} from '../command';
+import {OperatorError, resolveArgumentPath} from '../command';
 import {runDatabaseCommand} from '../database/command';
 import {createLogger} from '../logger';
 import {createMailQueue} from '../mail/mailQueue';
@@ -23,9 +23,13 @@ await runDatabaseCommand(async pool => {
   await mailQueue.open();
   try {
     console.log(`Reading ${filePath}`);
-    const result = await importTownHalls({pool, mailQueue}, filePath, {
-      isConfirmed,
-    });
+    const result = await importTownHalls(
+      {pool, mailQueue},
+      resolveArgumentPath(filePath),
+      {
+        isConfirmed,
+      },
+    );
     for (const {lineNumber, message} of result.skippedRows) {
       console.warn(`Line ${lineNumber} skipped: ${message}`);
     }

@@ -1,7 +1,7 @@
-import path from 'node:path';
 import type {ExportItem, Language} from '@hotar/core';
 import {Piscina} from 'piscina';
 
+import type {Logger} from '../logger';
 import type {PdfInput} from './pdf/renderPdf';
 
 export interface DocumentRenderer {
@@ -15,23 +15,37 @@ export interface DocumentRenderer {
 
 /** An idle thread exits and returns its memory. */
 const IDLE_TIMEOUT_MS = 60_000;
+const TASK_TIMEOUT_MS = 60_000;
 
-// The worker is beside this module both as source (.ts) and in dist/ (.js).
-const WORKER_URL = new URL(
-  `./pdfWorker${path.extname(import.meta.url)}`,
-  import.meta.url,
-);
+/** The worker is beside this module: built in dist/, or as source that needs a TypeScript loader. */
+const WORKER = import.meta.url.endsWith('.ts')
+  ? {
+      url: new URL('pdfWorker.ts', import.meta.url),
+      execArgv: [
+        '--preserve-symlinks',
+        '--import',
+        new URL('../../scripts/registerTsx.js', import.meta.url).href,
+      ],
+    }
+  : {url: new URL('pdfWorker.js', import.meta.url), execArgv: []};
 
 /** Renders on a worker thread, so that a large parcel does not block the event loop. */
-export function createDocumentRenderer(): DocumentRenderer {
+export function createDocumentRenderer(logger: Logger): DocumentRenderer {
   const pool = new Piscina<unknown, Uint8Array>({
-    filename: WORKER_URL.href,
+    execArgv: WORKER.execArgv,
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
-  const runTask = async (name: string, input: unknown) =>
-    Buffer.from(await pool.run(input, {name}));
+  pool.on('error', err => logger.error({err}, 'Document worker failed'));
+
+  async function runTask(name: string, input: unknown): Promise<Buffer> {
+    const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+    return Buffer.from(
+      await pool.run(input, {filename: WORKER.url.href, name, signal}),
+    );
+  }
+
   return {
     renderPdf: input => runTask('renderPdf', input),
     renderSketchPng: input => runTask('renderSketchPng', input),

@@ -17,12 +17,14 @@ const ROW_HEIGHT = 14;
 const CELL_PADDING = 6;
 const HEADER_STYLE = {fontSize: 7.5, isBold: true};
 const ROW_STYLE = {fontSize: 8};
-/** Tabular figures align the digits of a column. */
-const CELL_OPTIONS: PDFKit.Mixins.TextOptions = {
+// Tabular figures align the digits of a column, and shaping is twice as fast
+// without contextual alternates. PDFKit's types lack this object form.
+const FONT_FEATURES: object = {tnum: true, calt: false};
+const CELL_OPTIONS = {
   lineBreak: false,
   baseline: 'middle',
-  features: ['tnum'],
-};
+  features: FONT_FEATURES,
+} as PDFKit.Mixins.TextOptions;
 
 export function calculateInventoryHeight({rows}: Inventory): number {
   return HEADING_HEIGHT + HEADER_HEIGHT + rows.length * ROW_HEIGHT;
@@ -57,6 +59,17 @@ export function writeInventorySection(
 ): void {
   const rightEdges = calculateRightEdges(pdf, inventory);
 
+  const widthsByPattern = new Map<string, number>();
+
+  /** All digits have one width, so few distinct cells need measuring. */
+  function measureCell(cell: string): number {
+    const pattern = cell.replace(/\d/g, '0');
+    const width =
+      widthsByPattern.get(pattern) ?? pdf.widthOfString(pattern, CELL_OPTIONS);
+    widthsByPattern.set(pattern, width);
+    return width;
+  }
+
   function writeRow(
     cells: string[],
     height: number,
@@ -70,7 +83,7 @@ export function writeInventorySection(
       const cell = cells[index] ?? '';
       pdf.text(
         cell,
-        rightEdge - pdf.widthOfString(cell, CELL_OPTIONS),
+        rightEdge - measureCell(cell),
         top + height / 2,
         CELL_OPTIONS,
       );

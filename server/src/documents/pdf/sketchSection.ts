@@ -1,7 +1,7 @@
 import {formatNumber, type ExportItem, type Language} from '@hotar/core';
 
 import {PALETTE} from '../../mail/palette';
-import {layoutSketch} from '../sketch/layoutSketch';
+import {layoutSketch, type Sketch} from '../sketch/layoutSketch';
 import {
   BASELINE_OFFSET_RATIO,
   type Shape,
@@ -60,7 +60,24 @@ function paintShape(pdf: Pdf, shape: Shape): void {
   }
 }
 
-/** Fills the page, leaving `trailingHeight` below it when a legible sketch still fits. */
+/** Leaves `trailingHeight` free when the smaller sketch keeps all its labels. */
+function fitSketch(
+  item: ExportItem,
+  language: Language,
+  fullHeight: number,
+  trailingHeight: number,
+): Sketch {
+  const layOut = (height: number) =>
+    layoutSketch(item, {width: CONTENT_WIDTH, height}, language);
+  const compactHeight = fullHeight - trailingHeight;
+  const compactSketch =
+    compactHeight >= MIN_HEIGHT ? layOut(compactHeight) : null;
+  return compactSketch && !compactSketch.hasOmittedLabels
+    ? compactSketch
+    : layOut(fullHeight);
+}
+
+/** `trailingHeight` is the height of the content that follows the sketch. */
 export function writeSketchSection(
   pdf: Pdf,
   item: ExportItem,
@@ -70,11 +87,8 @@ export function writeSketchSection(
   const texts = DOCUMENT_TEXTS[language];
   reserveHeight(pdf, HEADING_HEIGHT + MIN_HEIGHT + LEGEND_HEIGHT);
   const fullHeight = getRemainingHeight(pdf) - HEADING_HEIGHT - LEGEND_HEIGHT;
-  const height =
-    fullHeight - trailingHeight >= MIN_HEIGHT
-      ? fullHeight - trailingHeight
-      : fullHeight;
-  const sketch = layoutSketch(item, {width: CONTENT_WIDTH, height}, language);
+  const sketch = fitSketch(item, language, fullHeight, trailingHeight);
+  const {height} = sketch;
   const headingY = pdf.y;
   const top = headingY + HEADING_HEIGHT;
 

@@ -5,7 +5,7 @@ import type {Point, Size} from './shapes';
 const POINTS_PER_METRE_OF_PAPER = 72 / 0.0254;
 /** Keeps room around the outline for its labels, the grid values and the scale bar. */
 const MARGIN = {x: 62, y: 50};
-const SCALE_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 7.5];
+const SCALE_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 7.5];
 const MIN_SCALE_DENOMINATOR = 100;
 
 export interface Viewport extends Size {

@@ -10,6 +10,8 @@ CREATE TABLE public_parcels (
   response_json text NOT NULL
 );
 CREATE INDEX ON public_parcels USING gist (geometry);
+-- Uncompressed, so that a viewport query does not decompress its large parcels.
+ALTER TABLE public_parcels ALTER response_json SET STORAGE EXTERNAL;
 
 -- Defines the public fields. The PublicParcel schema documents the same set.
 CREATE FUNCTION serialize_public_parcel(item items) RETURNS json

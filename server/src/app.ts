@@ -1,8 +1,8 @@
-import compression from 'compression';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 
 import type {Context} from './context';
+import {compressResponse} from './http/compression';
 import {createErrorHandler, rejectUnknownRoute} from './http/errorHandler';
 import {createRequestLogger} from './http/requestLogger';
 import {mountRoute} from './http/router';
@@ -15,7 +15,7 @@ export function createApp(context: Context): Express {
 
   app.use(createRequestLogger(context.logger));
   app.use(helmet());
-  app.use(compression());
+  app.use(compressResponse);
   for (const route of routes) {
     mountRoute(app, route, context);
   }

@@ -178,6 +178,14 @@ describe('import:experts', () => {
     ]);
   });
 
+  test('a no-break space in a name does not add a second expert', async () => {
+    await saveExpert();
+
+    await importLines(HEADER, ROW.replace('Birou ', 'Birou\u00a0'));
+
+    expect(await listNames()).toEqual([NOTARY.name]);
+  });
+
   test('keeps a moderator’s deactivation', async () => {
     await saveExpert({active: false});
 

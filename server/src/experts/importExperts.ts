@@ -12,6 +12,8 @@ const {shape} = expertFieldsSchema;
 
 const importRowSchema = expertFieldsSchema.extend({
   type: z.string().toLowerCase().pipe(shape.type),
+  // The name identifies the row, so a no-break space must not make it a new expert.
+  name: shape.name.overwrite(name => name.replace(/\s+/g, ' ')),
   countyCode: z.string().toUpperCase().pipe(shape.countyCode),
   // A spreadsheet that stores the number as a number drops its leading 0 or +.
   phone: shape.phone.regex(

@@ -83,6 +83,7 @@ export function createItemWrite(overrides: Partial<ItemWrite> = {}): ItemWrite {
     cadastralNumber: null,
     deedAreaM2: null,
     vertices: overrides.vertices ?? createRectangle(),
+    pickedSiruta: null,
     visibility: 'private',
     updatedAt: new Date().toISOString(),
     ...overrides,

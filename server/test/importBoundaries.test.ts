@@ -11,7 +11,12 @@ import {
 import {normalizeCityName} from '../src/cities/cityName';
 import {importBoundaries} from '../src/cities/importBoundaries';
 import {findCityAt, listCities} from '../src/cities/repository';
-import {createItem, pullPage, SANPETRU_FIELDS} from './support/items';
+import {
+  createItem,
+  createRectangle,
+  pullPage,
+  SANPETRU_FIELDS,
+} from './support/items';
 import {useTestApp} from './support/testApp';
 import {createUser} from './support/users';
 
@@ -138,6 +143,17 @@ describe('importBoundaries', () => {
     expect(await listCities(app.pool)).toHaveLength(1);
     expect(await findCityAt(app.pool, SANPETRU_FIELDS)).toMatchObject({
       name: 'Sânpetru',
+    });
+  });
+
+  it('keeps a picked city that still exists', async () => {
+    await createItem(await createUser(app), {
+      pickedSiruta: '41925',
+      vertices: createRectangle({origin: {lat: 47, lon: 23}}),
+    });
+
+    expect(await importFile(createBoundaryFile())).toEqual({
+      changedItemCount: 0,
     });
   });
 

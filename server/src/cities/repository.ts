@@ -73,18 +73,23 @@ export interface CityMatch {
   siruta: string;
   cityName: string;
   countyCode: string;
+  isCityPicked: boolean;
 }
 
-/** Maps each WKT geometry to the city at its centroid, where there is one. */
-export async function detectCities(
+/** Returns, for each query in order, its picked city when that exists, else the city at its centroid, else undefined. */
+export async function resolveCities(
   database: Queryable,
-  wktGeometries: string[],
-): Promise<Map<string, CityMatch>> {
-  const {rows} = await database.query<CityMatch & {wkt: string}>(
-    `SELECT wkt, siruta, name AS "cityName", county_code AS "countyCode"
-     FROM unnest($1::text[]) AS wkt,
-       LATERAL (SELECT * FROM cities WHERE siruta = ${createDetectionSql('ST_GeomFromText(wkt, 4326)')} LIMIT 1) AS city`,
-    [wktGeometries],
+  queries: {wkt: string; pickedSiruta: string | null}[],
+): Promise<(CityMatch | undefined)[]> {
+  const {rows} = await database.query<CityMatch & {index: number}>(
+    `SELECT number::int - 1 AS index, siruta, name AS "cityName", county_code AS "countyCode",
+       siruta IS NOT DISTINCT FROM picked_siruta AS "isCityPicked"
+     FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS queries (wkt, picked_siruta, number),
+       LATERAL (SELECT * FROM cities WHERE siruta = coalesce(
+         (SELECT siruta FROM cities WHERE siruta = picked_siruta),
+         ${createDetectionSql('ST_GeomFromText(wkt, 4326)')}) LIMIT 1) AS city`,
+    [queries.map(query => query.wkt), queries.map(query => query.pickedSiruta)],
   );
-  return new Map(rows.map(({wkt, ...city}) => [wkt, city]));
+  const matches = new Map(rows.map(({index, ...match}) => [index, match]));
+  return queries.map((_, index) => matches.get(index));
 }

@@ -2,21 +2,15 @@ import {COUNTY_CODES} from '@hotar/core';
 import {z} from 'zod';
 
 import {defineRoute} from '../http/route';
-import {
-  createQueryNumberSchema,
-  idParamsSchema,
-  uuidSchema,
-} from '../http/schemas';
-import {pickItemCity} from '../items/pickCity';
+import {createQueryNumberSchema, idParamsSchema} from '../http/schemas';
 import {getOwnedItem} from '../items/repository';
-import {itemSchema} from '../items/schemas';
 import {
   findCity,
   findCityAt,
   listCities,
   listNeighborCities,
 } from './repository';
-import {citySchema, sirutaSchema} from './schemas';
+import {citySchema} from './schemas';
 
 // A union keeps the generated type nullable; `.nullable()` on a named schema does not.
 const optionalCitySchema = z.union([citySchema, z.null()]);
@@ -71,23 +65,5 @@ export const cityRoutes = [
         neighbors: await listNeighborCities(pool, item.id),
       };
     },
-  }),
-
-  defineRoute({
-    operationId: 'pickItemCity',
-    summary: 'Set the city of an item until its geometry changes',
-    method: 'put',
-    path: '/items/:id/city',
-    access: 'user',
-    params: idParamsSchema,
-    body: z.object({
-      siruta: sirutaSchema,
-      writeId: uuidSchema.describe(
-        'The version that the user picked the city for.',
-      ),
-    }),
-    response: itemSchema,
-    handler: ({context, user, params, body}) =>
-      pickItemCity(context.pool, user.id, params.id, body),
   }),
 ];

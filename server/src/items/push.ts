@@ -1,6 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 
-import {detectCities, type CityMatch} from '../cities/repository';
+import {resolveCities, type CityMatch} from '../cities/repository';
 import {runInTransaction, type Pool} from '../database/pool';
 import {ApiError} from '../http/errors';
 import {parseInput} from '../http/input';
@@ -42,15 +42,15 @@ function chooseCity(
   current: StoredItem | undefined,
 ) {
   const keepsPickedCity =
-    current !== undefined &&
-    current.isCityPicked &&
+    !match?.isCityPicked &&
+    current?.isCityPicked &&
     haveSamePositions(current.vertices, write.vertices);
   const city = keepsPickedCity ? current : match;
   return {
     siruta: city?.siruta ?? null,
     cityName: city?.cityName ?? null,
     countyCode: city?.countyCode ?? null,
-    isCityPicked: keepsPickedCity,
+    isCityPicked: city?.isCityPicked ?? false,
   };
 }
 
@@ -60,7 +60,7 @@ function applyWrite(
   cityMatch: CityMatch | undefined,
   now: Date,
 ): WriteResult {
-  const {baseWriteId, unacknowledgedWriteIds, ...content} = write;
+  const {baseWriteId, unacknowledgedWriteIds, pickedSiruta, ...content} = write;
   const {id, writeId} = write;
   const state = changeSet.getState(id);
   if (!state) {
@@ -122,19 +122,17 @@ export async function pushItems(
       writeId: write.writeId,
     }));
     const changeSet = await ChangeSet.load(transaction, ownerId, writeKeys);
-    const cityMatches = await detectCities(
+    const cityMatches = await resolveCities(
       transaction,
-      writes.map(write => formatWkt(write.vertices)),
+      writes.map(({vertices, pickedSiruta}) => ({
+        wkt: formatWkt(vertices),
+        pickedSiruta,
+      })),
     );
     const now = new Date();
     const results = entries.map(entry =>
       isValidWrite(entry)
-        ? applyWrite(
-            changeSet,
-            entry,
-            cityMatches.get(formatWkt(entry.vertices)),
-            now,
-          )
+        ? applyWrite(changeSet, entry, cityMatches[writes.indexOf(entry)], now)
         : entry,
     );
     await changeSet.save();

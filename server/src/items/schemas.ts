@@ -13,6 +13,7 @@ import {
 } from '@hotar/core';
 import {z} from 'zod';
 
+import {sirutaSchema} from '../cities/schemas';
 import {errorCodeSchema, timestampSchema, uuidSchema} from '../http/schemas';
 
 const vertexSchema = z
@@ -115,6 +116,12 @@ export const itemWriteSchema = z
         return value;
       }, z.array(vertexWriteSchema).max(LIMITS.verticesPerParcel))
       .nonoptional(),
+    pickedSiruta: sirutaSchema
+      .nullable()
+      .default(null)
+      .describe(
+        'The city that the user picked for this geometry. With null, an earlier pick stays until the geometry changes.',
+      ),
     visibility: z.enum(VISIBILITIES).default('private'),
     updatedAt: timestampSchema,
   })

@@ -1,6 +1,7 @@
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 
 import type {ApiClient} from '@/api/client';
+import {getReasonCode} from '@/api/reasonCode';
 
 import {useLeaveGuard} from './useLeaveGuard';
 import {useModerationMutation} from './useModerationMutation';
@@ -26,7 +27,7 @@ export function useModerationEditor<Values extends FieldValues>(
 
   return {
     leaveGuard,
-    error,
+    reasonCode: error && getReasonCode(error),
     isSaving: isPending,
     saveForm: () =>
       void form.handleSubmit(values =>

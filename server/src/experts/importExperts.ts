@@ -25,7 +25,7 @@ const importRowSchema = expertFieldsSchema.extend({
 
 type ImportedExpert = z.infer<typeof importRowSchema>;
 
-export interface ExpertImportResult {
+interface ExpertImportResult {
   addedCount: number;
   updatedCount: number;
 }

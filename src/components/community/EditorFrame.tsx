@@ -5,8 +5,8 @@ import type {ModerationEditor} from '@/hooks/useModerationEditor';
 
 import {Button} from '../Button';
 import {DiscardChangesSheet} from '../modals/DiscardChangesSheet';
+import {ReasonNotice} from '../ReasonNotice';
 import {ScreenFrame} from '../ScreenFrame';
-import {RequestErrorNotice} from './RequestErrorNotice';
 
 interface EditorFrameProps {
   title: string;
@@ -22,7 +22,7 @@ export function EditorFrame({title, editor, children}: EditorFrameProps) {
       title={title}
       footer={
         <>
-          <RequestErrorNotice error={editor.error} />
+          <ReasonNotice reasonCode={editor.reasonCode} />
           <Button
             label={t('common.save')}
             isLoading={editor.isSaving}

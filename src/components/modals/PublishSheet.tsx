@@ -6,11 +6,11 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {useItemActions} from '@/hooks/useItemActions';
 import {useSession} from '@/hooks/useSession';
 import {useToast} from '@/hooks/useToast';
-import {translateReasonCode} from '@/i18n/translateReasonCode';
 import type {Item} from '@/sync/item';
 
 import {PublicFieldsPreview} from '../community/PublicFieldsPreview';
 import {Notice} from '../Notice';
+import {ReasonNotice} from '../ReasonNotice';
 import {ConfirmSheet} from './ConfirmSheet';
 
 interface PublishSheetProps {
@@ -59,9 +59,7 @@ export function PublishSheet({item, isOpen, onClose}: PublishSheetProps) {
       message={t('community.publish.message')}
       confirmLabel={t('community.publish.confirm')}
       cancelLabel={t('community.publish.cancel')}>
-      {reasonCode && (
-        <Notice tone="error" message={translateReasonCode(t, reasonCode)} />
-      )}
+      <ReasonNotice reasonCode={reasonCode} />
       {item.hidden && (
         <Notice tone="warning" message={t('community.publish.staysHidden')} />
       )}

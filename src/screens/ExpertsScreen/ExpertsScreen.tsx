@@ -1,10 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {ExpertFilters} from '@/components/community/ExpertFilters';
-import {EXPERT_ICONS} from '@/components/community/expertIcons';
-import {ExpertRow} from '@/components/community/ExpertRow';
-import {EmptyState} from '@/components/EmptyState';
-import {PagedList} from '@/components/PagedList';
+import {ExpertList} from '@/components/community/ExpertList';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import type {ScreenProps} from '@/navigation/routeParams';
 
@@ -16,29 +12,11 @@ export function ExpertsScreen({navigation}: ScreenProps<'Experts'>) {
 
   return (
     <ScreenFrame title={t('community.experts.title')} isScrollable={false}>
-      <ExpertFilters filter={filter} onChange={setFilter} />
-      <PagedList
-        key={`${filter.type}/${filter.county}`}
+      <ExpertList
         list={list}
-        renderRow={expert => (
-          <ExpertRow
-            expert={expert}
-            onPress={() => navigation.navigate('ExpertDetail', {expert})}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={EXPERT_ICONS[filter.type]}
-            title={t('community.experts.empty')}
-            message={t('community.experts.emptyHint')}
-            action={
-              filter.county && {
-                label: t('community.experts.showAllCounties'),
-                onPress: () => setFilter({type: filter.type}),
-              }
-            }
-          />
-        }
+        filter={filter}
+        onFilterChange={setFilter}
+        onExpertPress={expert => navigation.navigate('ExpertDetail', {expert})}
       />
     </ScreenFrame>
   );

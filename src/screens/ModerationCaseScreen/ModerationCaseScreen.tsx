@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {getReasonCode} from '@/api/reasonCode';
 import {CaseSummary} from '@/components/community/CaseSummary';
-import {RequestErrorNotice} from '@/components/community/RequestErrorNotice';
 import {EmptyState} from '@/components/EmptyState';
 import {ErrorState} from '@/components/ErrorState';
 import {ListSkeleton} from '@/components/ListSkeleton';
 import {Notice} from '@/components/Notice';
+import {ReasonNotice} from '@/components/ReasonNotice';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import type {ScreenProps} from '@/navigation/routeParams';
 
@@ -22,9 +22,8 @@ export function ModerationCaseScreen({
   route,
 }: ScreenProps<'ModerationCase'>) {
   const {t} = useTranslation();
-  const {query, applyDecision, pendingType, decisionError} = useModerationCase(
-    route.params.itemId,
-  );
+  const {query, applyDecision, pendingType, decisionReasonCode} =
+    useModerationCase(route.params.itemId);
   const moderationCase = query.data;
   const title = t('community.moderation.cases.title');
 
@@ -61,7 +60,7 @@ export function ModerationCaseScreen({
       title={title}
       footer={
         <>
-          <RequestErrorNotice error={decisionError} />
+          <ReasonNotice reasonCode={decisionReasonCode} />
           <CaseActions
             moderationCase={moderationCase}
             pendingType={pendingType}

@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import type {ApiClient} from '@/api/client';
+import {getReasonCode} from '@/api/reasonCode';
 import {
   dismissReport,
   getModerationCase,
@@ -72,6 +73,6 @@ export function useModerationCase(itemId: string) {
     query,
     applyDecision,
     pendingType: mutation.isPending ? mutation.variables.type : null,
-    decisionError: mutation.error,
+    decisionReasonCode: mutation.error && getReasonCode(mutation.error),
   };
 }

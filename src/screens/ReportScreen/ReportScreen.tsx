@@ -6,10 +6,10 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {ParcelSummary} from '@/components/community/ParcelSummary';
-import {RequestErrorNotice} from '@/components/community/RequestErrorNotice';
 import {FormTextField} from '@/components/FormTextField';
 import {DiscardChangesSheet} from '@/components/modals/DiscardChangesSheet';
 import {Notice} from '@/components/Notice';
+import {ReasonNotice} from '@/components/ReasonNotice';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useRequireAccount} from '@/hooks/useRequireAccount';
@@ -31,7 +31,7 @@ export function ReportScreen({route}: ScreenProps<'Report'>) {
       footer={
         <>
           {isOnline ? (
-            <RequestErrorNotice error={form.error} />
+            <ReasonNotice reasonCode={form.reasonCode} />
           ) : (
             <Notice
               tone="warning"

@@ -5,6 +5,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import {getReasonCode} from '@/api/reasonCode';
 import {createReport} from '@/generated';
 import {communityQueryKeys} from '@/hooks/communityQueryKeys';
 import {useApiClient} from '@/hooks/useApiClient';
@@ -52,7 +53,7 @@ export function useReportForm(itemId: string, initialReason?: ReportReason) {
     control,
     textLength,
     leaveGuard,
-    error,
+    reasonCode: error && getReasonCode(error),
     isSending: isPending,
     sendReport: () =>
       void handleSubmit(values =>

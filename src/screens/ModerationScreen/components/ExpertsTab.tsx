@@ -5,11 +5,7 @@ import {View} from 'react-native';
 
 import type {ExpertFilter} from '@/atoms/experts';
 import {Button} from '@/components/Button';
-import {ExpertFilters} from '@/components/community/ExpertFilters';
-import {EXPERT_ICONS} from '@/components/community/expertIcons';
-import {ExpertRow} from '@/components/community/ExpertRow';
-import {EmptyState} from '@/components/EmptyState';
-import {PagedList} from '@/components/PagedList';
+import {ExpertList} from '@/components/community/ExpertList';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 
 import {useExpertList} from '../useModerationLists';
@@ -22,26 +18,15 @@ export function ExpertsTab() {
 
   return (
     <>
-      <ExpertFilters filter={filter} onChange={setFilter} />
-      <PagedList
-        key={`${filter.type}/${filter.county}`}
+      <ExpertList
         list={list}
-        renderRow={expert => (
-          <ExpertRow
-            expert={expert}
-            onPress={() =>
-              navigation.navigate('ExpertEditor', {
-                expertId: expert.id,
-                initialFields: expert,
-              })
-            }
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={EXPERT_ICONS[filter.type]}
-            title={t('community.experts.empty')}
-          />
+        filter={filter}
+        onFilterChange={setFilter}
+        onExpertPress={expert =>
+          navigation.navigate('ExpertEditor', {
+            expertId: expert.id,
+            initialFields: expert,
+          })
         }
       />
       <View className="border-t border-gray-20 px-5 py-3">

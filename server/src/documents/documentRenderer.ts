@@ -16,6 +16,8 @@ export interface DocumentRenderer {
 /** An idle thread exits and returns its memory. */
 const IDLE_TIMEOUT_MS = 60_000;
 const TASK_TIMEOUT_MS = 60_000;
+/** A small heap is collected early. The PDF of 2,000 vertices needs under 64 MB. */
+const HEAP_LIMITS = {maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 6};
 
 /** The worker is beside this module: built in dist/, or as source that needs a TypeScript loader. */
 const WORKER = import.meta.url.endsWith('.ts')
@@ -33,6 +35,7 @@ const WORKER = import.meta.url.endsWith('.ts')
 export function createDocumentRenderer(logger: Logger): DocumentRenderer {
   const pool = new Piscina<unknown, Uint8Array>({
     execArgv: WORKER.execArgv,
+    resourceLimits: HEAP_LIMITS,
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,

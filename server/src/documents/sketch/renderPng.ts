@@ -1,5 +1,7 @@
+import {readFile} from 'node:fs/promises';
+import {createRequire} from 'node:module';
 import type {ExportItem, Language} from '@hotar/core';
-import {Resvg} from '@resvg/resvg-js';
+import {initWasm, Resvg} from '@resvg/resvg-wasm';
 
 import {html, type Html} from '../../mail/html';
 import {PALETTE} from '../../mail/palette';
@@ -10,6 +12,16 @@ import {BASELINE_OFFSET_RATIO, type Shape} from './shapes';
 /** Small, so that the labels stay legible when a phone scales the image down. */
 const SKETCH_SIZE = {width: 340, height: 300};
 const PIXELS_PER_POINT = 3.5;
+
+// The native build of resvg holds each 5 MB bitmap until a garbage collection; this one has `free`.
+await initWasm(
+  readFile(
+    createRequire(import.meta.url).resolve('@resvg/resvg-wasm/index_bg.wasm'),
+  ),
+);
+const fontBuffers = await Promise.all(
+  Object.values(FONT_PATHS).map(fontPath => readFile(fontPath)),
+);
 
 function renderShape(shape: Shape): Html {
   if (shape.type === 'text') {
@@ -44,7 +56,7 @@ export function renderSketchPng({
 }: {
   item: ExportItem;
   language: Language;
-}): Buffer {
+}): Uint8Array {
   const {width, height, shapes} = layoutSketch(item, SKETCH_SIZE, language);
   const svg = html`<svg
     xmlns="http://www.w3.org/2000/svg"
@@ -55,11 +67,14 @@ export function renderSketchPng({
     stroke-linejoin="round">
     ${shapes.map(renderShape)}
   </svg>`;
-  return new Resvg(svg.markup, {
+  const renderer = new Resvg(svg.markup, {
     background: PALETTE.white,
     fitTo: {mode: 'zoom', value: PIXELS_PER_POINT},
-    font: {loadSystemFonts: false, fontFiles: Object.values(FONT_PATHS)},
-  })
-    .render()
-    .asPng();
+    font: {fontBuffers},
+  });
+  const image = renderer.render();
+  const png = image.asPng();
+  image.free();
+  renderer.free();
+  return png;
 }

@@ -24,7 +24,6 @@ export function createPreviewServices(): {
   const fakes = createFakeServices({
     state: {
       permission: 'undetermined',
-      ...window.initialDeviceState,
       ...JSON.parse(deviceStorage.getString(STATE_KEY) ?? '{}'),
       isForeground: true,
     },

@@ -49,6 +49,12 @@ export function describeServicesContract(
       return {...listener, stop};
     }
 
+    async function shareCsvFile() {
+      const outcome = services.fileSharing.shareFile(CSV_FILE);
+      await jest.advanceTimersByTimeAsync(1000);
+      return outcome;
+    }
+
     describe.each(['storage', 'encryptedStorage'] as const)('%s', key => {
       it('returns the last value written', () => {
         services[key].set('item', 'first');
@@ -169,12 +175,12 @@ export function describeServicesContract(
     });
 
     it('shares a file', async () => {
-      expect(await services.fileSharing.shareFile(CSV_FILE)).toBe('shared');
+      expect(await shareCsvFile()).toBe('shared');
     });
 
     it('resolves when the share sheet is cancelled', async () => {
       device.cancelNextShare();
-      expect(await services.fileSharing.shareFile(CSV_FILE)).toBe('cancelled');
+      expect(await shareCsvFile()).toBe('cancelled');
     });
 
     it('resolves when the file picker is cancelled', async () => {

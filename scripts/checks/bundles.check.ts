@@ -63,6 +63,10 @@ for (const platform of ['android', 'ios']) {
       assert.deepEqual(offendingPaths, []);
     });
 
+    test("holds NativeWind's compiled styles", () => {
+      assert.ok(readText(bundlePath).includes('fontFamily:"Inter-Regular"'));
+    });
+
     test('is under 5 MB', context => {
       const {size} = statSync(bundlePath);
       context.diagnostic(`JavaScript: ${size} bytes`);

@@ -5,9 +5,13 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {fromByteArray} from 'base64-js';
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
 import type {FileSharingService} from '@/services';
+
+/** iOS drops a share sheet that opens while the app's own sheet is closing. */
+const IOS_PRESENTATION_DELAY_MS = 200;
 
 export function createFileSharing(): FileSharingService {
   // The share library's Android FileProvider serves only the cache directory.
@@ -25,6 +29,11 @@ export function createFileSharing(): FileSharingService {
         await writeFile(path, content, 'utf8');
       } else {
         await writeFile(path, fromByteArray(content), 'base64');
+      }
+      if (Platform.OS === 'ios') {
+        await new Promise(resolve =>
+          setTimeout(resolve, IOS_PRESENTATION_DELAY_MS),
+        );
       }
       const {success} = await Share.open({
         url: `file://${encodeURI(directory)}/${encodeURIComponent(name)}`,

@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import type {Server} from 'node:net';
+import type {Server, Socket} from 'node:net';
 import {buffer} from 'node:stream/consumers';
 
 import {SMTPServer, type SMTPServerDataStream} from 'smtp-server';
@@ -9,6 +9,8 @@ import {createInboxApp} from './inboxApp';
 
 const HOST = '127.0.0.1';
 const MAX_MESSAGE_COUNT = 2000;
+/** Time for open sessions to finish before they get a 421 reply. */
+const CLOSE_TIMEOUT_MS = 1000;
 /** Lets a developer or an end-to-end test produce a failed send. */
 const REFUSED_ADDRESS_PATTERN = /@refused\.example$/i;
 
@@ -21,6 +23,8 @@ export interface SmtpSink {
   refusedRecipients: Set<string>;
   /** Awaited after a message is stored and before the reply to DATA. */
   beforeReply?: (message: CapturedMessage) => Promise<void>;
+  /** Closes the open connections without a reply, as a network fault does. */
+  dropConnections(): void;
   /** Simulates an outage; the messages and the inbox stay. */
   stopSmtp(): Promise<void>;
   startSmtp(): Promise<void>;
@@ -41,6 +45,7 @@ export async function startSmtpSink({
   inboxPort = 0,
 } = {}): Promise<SmtpSink> {
   const messages: CapturedMessage[] = [];
+  const sockets = new Set<Socket>();
   let smtpServer: SMTPServer | undefined;
 
   async function storeMessage(stream: SMTPServerDataStream, to: string[]) {
@@ -54,7 +59,7 @@ export async function startSmtpSink({
     smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
-      closeTimeout: 1,
+      closeTimeout: CLOSE_TIMEOUT_MS,
       onRcptTo({address}, _session, callback) {
         const isRefused =
           REFUSED_ADDRESS_PATTERN.test(address) ||
@@ -68,6 +73,10 @@ export async function startSmtpSink({
     });
     // A client that disconnects mid-message raises an error event.
     smtpServer.on('error', error => console.warn(`SMTP sink: ${error}`));
+    smtpServer.server.on('connection', socket => {
+      sockets.add(socket);
+      socket.on('close', () => sockets.delete(socket));
+    });
     await once(smtpServer.listen(smtpPort, HOST), 'listening');
     smtpPort = getPort(smtpServer.server);
   }
@@ -95,6 +104,7 @@ export async function startSmtpSink({
     inboxUrl: `http://${HOST}:${getPort(inboxServer)}`,
     listMessages,
     refusedRecipients: new Set(),
+    dropConnections: () => sockets.forEach(socket => socket.destroy()),
     stopSmtp,
     startSmtp,
     async stop() {

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 
-export const sirutaSchema = z.string().regex(/^\d{1,7}$/);
+export const sirutaSchema = z
+  .string()
+  .regex(/^\d{1,7}$/, 'expected 1 to 7 digits');
 
 export const citySchema = z
   .object({

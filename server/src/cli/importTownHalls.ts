@@ -1,5 +1,3 @@
-import {parseArgs} from 'node:util';
-
 import {OperatorError, resolveArgumentPath} from '../command';
 import {runDatabaseCommand} from '../database/command';
 import {createLogger} from '../logger';
@@ -7,17 +5,16 @@ import {createMailQueue} from '../mail/mailQueue';
 import {importTownHalls} from '../town-halls/importTownHalls';
 
 await runDatabaseCommand(async pool => {
-  const {values, positionals} = parseArgs({
-    options: {confirmed: {type: 'boolean'}},
-    allowPositionals: true,
-  });
-  const [filePath] = positionals;
-  if (!filePath || positionals.length > 1) {
+  const commandArguments = process.argv.slice(2);
+  const isConfirmed = commandArguments.includes('--confirmed');
+  const [filePath, ...otherArguments] = commandArguments.filter(
+    argument => argument !== '--confirmed',
+  );
+  if (!filePath || otherArguments.length > 0) {
     throw new OperatorError(
-      'Usage: npm run import:town-halls -- FILE [--confirmed]',
+      'Usage: npm run import:town-halls -- FILE [--confirmed]\nColumns: siruta, email and, optionally, countyCode.',
     );
   }
-  const isConfirmed = values.confirmed === true;
   // The running server sends the mail that this command enqueues.
   const mailQueue = createMailQueue({pool, logger: createLogger('error')});
   await mailQueue.open();

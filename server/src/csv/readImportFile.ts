@@ -110,6 +110,10 @@ export function parseImportText<Schema extends z.ZodObject>(
     return [name, header.indexOf(headerName)] as const;
   });
 
+  if (records.length === 0) {
+    throw new ImportFileError('The file has a header and no data rows.');
+  }
+
   const rows: ImportRow<z.output<Schema>>[] = [];
   const problems: ImportProblem[] = [];
   for (const {lineNumber, cells, hasQuoteError} of records) {
@@ -153,15 +157,15 @@ export async function readImportFile<Schema extends z.ZodObject>(
   filePath: string,
   schema: Schema,
 ): Promise<ImportRow<z.output<Schema>>[]> {
+  const content = await readFile(filePath).catch((error: Error) => {
+    throw new ImportFileError(`Cannot read the file: ${error.message}`);
+  });
   let text: string;
   try {
-    text = new TextDecoder('utf-8', {fatal: true}).decode(
-      await readFile(filePath),
-    );
-  } catch (cause) {
+    text = new TextDecoder('utf-8', {fatal: true}).decode(content);
+  } catch {
     throw new ImportFileError(
-      `Cannot read ${filePath} as a UTF-8 file (${String(cause)}). In Excel, save it as "CSV UTF-8".`,
-      {cause},
+      `${filePath} is not UTF-8 text. In Excel, save it as "CSV UTF-8".`,
     );
   }
   return parseImportText(text, schema);

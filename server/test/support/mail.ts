@@ -74,15 +74,13 @@ export function useMailTestApp(
 }
 
 export function postShare(user: TestUser, item: Item, body: object = {}) {
-  return user.api
-    .post(`/items/${item.id}/share`)
-    .send({
-      id: randomUUID(),
-      writeId: item.writeId,
-      recipients: ['family@hotar.example'],
-      language: 'en',
-      ...body,
-    });
+  return user.api.post(`/items/${item.id}/share`).send({
+    id: randomUUID(),
+    writeId: item.writeId,
+    recipients: ['family@hotar.example'],
+    language: 'en',
+    ...body,
+  });
 }
 
 export function postSubmission(user: TestUser, item: Item, body: object = {}) {

@@ -5,9 +5,12 @@ interface CityFields {
   countyCode: string | null;
 }
 
-/** "Sânpetru, Brașov", or `null` while the city is unknown. */
+/** "Sânpetru, Brașov", but "Brașov" and "București Sectorul 2"; `null` while unknown. */
 export function formatCity({cityName, countyCode}: CityFields): string | null {
-  return cityName && countyCode
-    ? `${cityName}, ${getCountyName(countyCode)}`
-    : null;
+  if (!cityName || !countyCode) {
+    return null;
+  }
+  const countyName = getCountyName(countyCode);
+  const isCountyRedundant = `${cityName} `.startsWith(`${countyName} `);
+  return isCountyRedundant ? cityName : `${cityName}, ${countyName}`;
 }

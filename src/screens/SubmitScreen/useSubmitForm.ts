@@ -89,6 +89,10 @@ export function useSubmitForm(
     repeatWarning,
     previousSubmission,
     blockedReason: findBlockedReason(),
+    // Unlike a text field, the box cannot be focused to bring its error into view.
+    isOnlyConsentMissing:
+      type === 'submission' &&
+      Object.keys(formState.errors).join() === 'consent',
     send: handleSubmit(
       type === 'submission' && previousSubmission
         ? repeatWarning.open

@@ -66,6 +66,7 @@ export const delivery = {
       'I agree to send my name, CNP, contact details and this parcel to the town hall.',
     noOfficeAddress:
       'We cannot e-mail this town hall yet. You can get the request as a PDF instead, print it, write in your CNP and hand it in.',
+    consentMissing: 'Tick the box under the postal address.',
     cityRequired: 'Choose the county and city first.',
     confirmationRequired: 'Confirm the city first, at the top.',
     send: {submission: 'Send request', pdf: 'E-mail me the PDF'},

@@ -66,6 +66,7 @@ export const delivery = {
       'Sunt de acord să trimit primăriei numele meu, CNP-ul, datele de contact și această parcelă.',
     noOfficeAddress:
       'Încă nu putem scrie acestei primării. Poți primi cererea ca PDF: o tipărești, completezi CNP-ul și o depui la primărie.',
+    consentMissing: 'Bifează căsuța de sub adresa poștală.',
     cityRequired: 'Alege mai întâi județul și localitatea.',
     confirmationRequired: 'Confirmă mai întâi localitatea, sus.',
     send: {submission: 'Trimite cererea', pdf: 'Trimite-mi PDF-ul'},

@@ -7,7 +7,7 @@ import {AppText} from '@/components/AppText';
 export function CoordinateHeader() {
   const {t} = useTranslation();
   return (
-    <View aria-hidden className="flex-row items-end gap-1 pb-2">
+    <View aria-hidden className="flex-row items-end gap-1 py-2">
       <AppText variant="label" className="flex-[4] font-semibold">
         Stereo 70
       </AppText>

@@ -35,14 +35,17 @@ export function SubmitForm({item, replacedEntryId}: SubmitFormProps) {
   const form = useSubmitForm(item, replacedEntryId);
   const {type, townHall, blockedReason, previousSubmission} = form;
   const isPdf = type === 'pdf';
+  const footerMessage =
+    blockedReason ??
+    (form.isOnlyConsentMissing ? t('delivery.submit.consentMissing') : null);
 
   return (
     <ScreenFrame
       title={t('delivery.submit.title')}
       footer={
         <>
-          {blockedReason ? (
-            <BlockedReason message={blockedReason} />
+          {footerMessage ? (
+            <BlockedReason message={footerMessage} />
           ) : (
             <Button
               variant="text"

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +11,7 @@ import {Divider} from './Divider';
 import {ErrorState} from './ErrorState';
 import {ListSkeleton} from './ListSkeleton';
 import {Notice} from './Notice';
+import {VirtualList} from './VirtualList';
 
 const CONTENT_STYLE = {paddingHorizontal: 20, paddingBottom: 16};
 const KEEP_SCROLL_OFFSET = {disabled: true};
@@ -75,7 +75,7 @@ export function PagedList<Row>({
         />
       )}
       <View className="flex-1">
-        <FlashList
+        <VirtualList
           data={rows}
           keyExtractor={list.getKey}
           renderItem={({item}) => renderRow(item)}

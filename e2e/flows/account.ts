@@ -124,7 +124,7 @@ export async function startSignedIn(page: Page, options: SignedInOptions = {}) {
   return {account, items};
 }
 
-export async function fillCredentials(
+async function fillCredentials(
   page: Page,
   email: string,
   password = TEST_PASSWORD,

@@ -2,13 +2,8 @@ import {isAxiosError} from 'axios';
 
 import type {ErrorCode} from '@/generated';
 
-export const CLIENT_REASON_CODES = [
-  'network_unreachable',
-  'storage_failed',
-  'unknown',
-] as const;
-
-export type ReasonCode = ErrorCode | (typeof CLIENT_REASON_CODES)[number];
+export type ReasonCode =
+  ErrorCode | 'network_unreachable' | 'storage_failed' | 'unknown';
 
 /** A failure on the phone whose cause has a reason code. */
 export class ReasonError extends Error {

@@ -6,18 +6,12 @@ import {connectQueryManagers, createQueryClient} from '@/api/queryClient';
 import {createAtomStore} from '@/atoms/runtime';
 import {settingsAtom} from '@/atoms/settings';
 import {useServices} from '@/services';
-import {createRuntime, type Runtime} from '@/sync/runtime';
-
-interface RuntimeProviderProps {
-  /** Default: a runtime on the services of the context. */
-  runtime?: Runtime;
-  children: ReactNode;
-}
+import {createRuntime} from '@/sync/runtime';
 
 /** Provides the session, the open account, the atom store and the query cache. */
-export function RuntimeProvider(props: RuntimeProviderProps) {
+export function RuntimeProvider({children}: {children: ReactNode}) {
   const services = useServices();
-  const [runtime] = useState(() => props.runtime ?? createRuntime(services));
+  const [runtime] = useState(() => createRuntime(services));
   const [atomStore] = useState(() => createAtomStore(runtime));
   const [queryClient] = useState(() => createQueryClient(services));
 
@@ -50,9 +44,7 @@ export function RuntimeProvider(props: RuntimeProviderProps) {
 
   return (
     <AtomStoreProvider store={atomStore}>
-      <QueryClientProvider client={queryClient}>
-        {props.children}
-      </QueryClientProvider>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </AtomStoreProvider>
   );
 }

@@ -11,8 +11,6 @@ import {postOutboxEntry} from './outboxEntry';
 import type {SessionStore} from './session';
 import {SyncEngine} from './syncEngine';
 
-export {ANONYMOUS_ACCOUNT_ID} from './accountData';
-
 export type RuntimeServices = Pick<
   Services,
   | 'appState'

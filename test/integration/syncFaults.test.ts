@@ -53,6 +53,18 @@ describe('a sync without faults', () => {
     expect(second.items.list()).toEqual(first.items.list());
   });
 
+  it('keeps a city that the user picked offline', async () => {
+    const {phone} = await createSignedInPhone(server.apiUrl);
+    const city = {siruta: '41088', cityName: 'Hărman', countyCode: 'BV'};
+    phone.items.pickCity(phone.items.create(createNewParcel()), city);
+
+    await phone.sync();
+
+    expect(await phone.fetchServerItems()).toMatchObject([
+      {siruta: city.siruta, isCityPicked: true},
+    ]);
+  });
+
   it('carries a deletion to the other phone', async () => {
     const [first, second] = await createPhonePair(server.apiUrl);
     const {id} = first.items.create(createNewParcel());

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {createPhonePair} from './support/phone';
 import {useServer} from './support/server';
-import {Simulation, type Action} from './support/simulation';
+import {Simulation, type Action, type UserAction} from './support/simulation';
 
 const SEED = Number(process.env.SYNC_TEST_SEED ?? 1970);
 const RUN_COUNT = Number(process.env.SYNC_TEST_RUN_COUNT ?? 30);
@@ -21,15 +21,19 @@ const createAction = <Type extends string, Fields>(
     .tuple(phoneIndex, fc.record(fields))
     .map(([index, values]) => ({type, phoneIndex: index, ...values}));
 
-const userAction = fc.oneof(
+const directAction = fc.oneof(
   {weight: 1, arbitrary: createAction('create', {})},
   {
     weight: 5,
     arbitrary: createAction('edit', {itemIndex, isPublic: fc.boolean()}),
   },
+  {weight: 2, arbitrary: createAction('delete', {itemIndex})},
+);
+
+const anyUserAction = fc.oneof(
+  {weight: 8, arbitrary: directAction},
   {weight: 1, arbitrary: createAction('openForm', {itemIndex})},
   {weight: 1, arbitrary: createAction('saveForm', {})},
-  {weight: 2, arbitrary: createAction('delete', {itemIndex})},
 );
 
 const fault = fc.constantFrom(
@@ -42,28 +46,36 @@ const fault = fc.constantFrom(
   'restart',
 );
 
-const action = fc.oneof(
-  {weight: 8, arbitrary: userAction},
-  {weight: 3, arbitrary: createAction('sync', {requests: fc.constant([])})},
-  {
-    weight: 4,
-    arbitrary: createAction('sync', {
-      requests: fc.array(
-        fc.record({fault, actionInFlight: fc.option(userAction, {freq: 2})}),
-        {minLength: 1, maxLength: 3},
-      ),
-    }),
-  },
-  {weight: 1, arbitrary: createAction('restart', {})},
-  {weight: 1, arbitrary: createAction('deliverDelayedRequest', {})},
-);
+const addSyncActions = (userAction: fc.Arbitrary<UserAction>) =>
+  fc.oneof(
+    {weight: 8, arbitrary: userAction},
+    {weight: 3, arbitrary: createAction('sync', {requests: fc.constant([])})},
+    {
+      weight: 4,
+      arbitrary: createAction('sync', {
+        requests: fc.array(
+          fc.record({fault, actionInFlight: fc.option(userAction, {freq: 2})}),
+          {minLength: 1, maxLength: 3},
+        ),
+      }),
+    },
+    {weight: 1, arbitrary: createAction('restart', {})},
+    {weight: 1, arbitrary: createAction('deliverDelayedRequest', {})},
+  );
 
 const clockAction = createAction('setClock', {
   skewMs: fc.constantFrom(0, -DAY_MS, DAY_MS, -365 * DAY_MS, 365 * DAY_MS),
 });
 
-async function simulate(actions: Action[]): Promise<Simulation> {
-  const simulation = new Simulation(await createPhonePair(server.apiUrl));
+const addClockActions = (action: fc.Arbitrary<Action>) =>
+  fc.oneof({weight: 8, arbitrary: action}, {weight: 1, arbitrary: clockAction});
+
+async function simulate(
+  actions: Action[],
+  {isSinglePhone = false} = {},
+): Promise<Simulation> {
+  const [first, second] = await createPhonePair(server.apiUrl);
+  const simulation = new Simulation([first, isSinglePhone ? first : second]);
   await simulation.run([
     {type: 'create', phoneIndex: 0},
     {type: 'create', phoneIndex: 0},
@@ -124,12 +136,7 @@ it(
   () =>
     fc.assert(
       fc.asyncProperty(
-        createActions(
-          fc.oneof(
-            {weight: 8, arbitrary: action},
-            {weight: 1, arbitrary: clockAction},
-          ),
-        ),
+        createActions(addClockActions(addSyncActions(anyUserAction))),
         async actions => {
           const simulation = await simulate(actions);
           await expectConvergence(simulation);
@@ -146,9 +153,31 @@ it(
   'restores a deleted item only for a later edit, when the clocks agree',
   () =>
     fc.assert(
-      fc.asyncProperty(createActions(action), async actions => {
-        expectOnlyLaterEditsRestored(await simulate(actions));
-      }),
+      fc.asyncProperty(
+        createActions(addSyncActions(anyUserAction)),
+        async actions => {
+          expectOnlyLaterEditsRestored(await simulate(actions));
+        },
+      ),
+      {seed: SEED, numRuns: RUN_COUNT},
+    ),
+  TIMEOUT_MS,
+);
+
+it(
+  'never puts a single phone in conflict with its own writes',
+  () =>
+    fc.assert(
+      fc.asyncProperty(
+        createActions(addClockActions(addSyncActions(directAction))),
+        async actions => {
+          const {
+            phones: [phone],
+          } = await simulate(actions, {isSinglePhone: true});
+
+          expect(phone.account.conflicts.get()).toEqual([]);
+        },
+      ),
       {seed: SEED, numRuns: RUN_COUNT},
     ),
   TIMEOUT_MS,

@@ -15,7 +15,7 @@ import {
 const CLOCK_START_OFFSET_MS = -3_600_000;
 const STEP_DURATION_MS = 1_000;
 
-type UserAction = {phoneIndex: 0 | 1} & (
+export type UserAction = {phoneIndex: 0 | 1} & (
   | {type: 'create' | 'saveForm'}
   | {type: 'edit'; itemIndex: number; isPublic: boolean}
   | {type: 'delete' | 'openForm'; itemIndex: number}

@@ -44,7 +44,7 @@ export const account = {
     pending: 'Confirmăm adresa…',
     success: 'Adresa ta este confirmată',
     successMessage:
-      'Vei primi aici răspunsurile primăriei și copiile cererilor.',
+      'Vei primi pe e-mail răspunsurile primăriei și copiile cererilor.',
     failedHint: 'Poți cere un link nou din Setări, la E-mail.',
   },
   moveItems: {

@@ -46,7 +46,7 @@ export function CredentialsStep({form}: {form: SignInForm}) {
           )}
         </>
       }>
-      <SignInIntroduction />
+      {!isKeyboardOpen && <SignInIntroduction />}
       <SegmentedControl
         value={form.mode}
         onChange={form.changeMode}

@@ -5,6 +5,7 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {ReasonNotice} from '@/components/ReasonNotice';
 import {ScreenFrame} from '@/components/ScreenFrame';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {useToast} from '@/hooks/useToast';
 
 import type {SignInForm} from '../useSignInForm';
@@ -16,6 +17,7 @@ interface LinkSentStepProps {
 
 export function LinkSentStep({email, form}: LinkSentStepProps) {
   const {t} = useTranslation();
+  const navigation = useStackNavigation();
   const {showToast} = useToast();
 
   return (
@@ -34,8 +36,9 @@ export function LinkSentStep({email, form}: LinkSentStepProps) {
           />
           <Button
             variant="text"
-            label={t('account.link.changeAddress')}
-            onPress={form.closeLinkSentStep}
+            className="-mb-2"
+            label={t('account.signIn.skip')}
+            onPress={() => navigation.goBack()}
           />
         </>
       }>
@@ -43,6 +46,12 @@ export function LinkSentStep({email, form}: LinkSentStepProps) {
         icon={MailCheck}
         title={t('account.link.sentTitle')}
         message={t('account.link.sentMessage', {email})}
+        action={{
+          variant: 'text',
+          className: 'px-6',
+          label: t('account.link.changeAddress'),
+          onPress: form.closeLinkSentStep,
+        }}
       />
     </ScreenFrame>
   );

@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 
+import {convertToStereo70} from '../core/src/stereo70';
 import {createNewParcel, createRectangle} from '../test/itemFixtures';
-import {signUp, startSignedIn} from './flows/account';
+import {callApi, signUp, startSignedIn, submitSignUp} from './flows/account';
+import {createModeratorSession} from './flows/community';
 import {
   fillApplicant,
   findOriginNearBoundary,
@@ -266,4 +268,39 @@ test('tarla and parcelă added on the form appear in the preview', async ({
     `Applicant, CNP ${VALID_CNP}`,
   );
   await expect(page.getByRole('dialog')).toContainText('345/6');
+});
+
+test('a request that the office refuses can be printed instead', async ({
+  page,
+}) => {
+  // In Teliu, Brașov, which no other test uses.
+  const vertices = createRectangle(convertToStereo70({lat: 45.7, lon: 25.85}));
+  const {account, items} = await startSignedIn(page, {
+    items: [createNewParcel({vertices})],
+  });
+  await callApi('PUT', `/moderation/town-halls/${items[0]?.siruta}`, {
+    token: (await createModeratorSession()).token,
+    body: {email: 'office@refused.example', isConfirmed: true},
+  });
+  await openItem(page, 'Orchard');
+  await submitParcel(page, generateApplicantName());
+
+  await tapButton(page, 'Get the PDF to print');
+  await getField(page, 'Full name').fill(generateApplicantName());
+  await getField(page, 'Phone').fill('0700 000 000');
+  await tapButton(page, 'E-mail me the PDF');
+
+  await waitForMessage(account.email, 'Orchard');
+});
+
+test('Submit without an account continues after signing up', async ({page}) => {
+  await launchApp(page);
+  await measureParcel(page, {name: 'Orchard'});
+  await tapButton(page, 'Keep private');
+
+  await tapButton(page, 'Submit to town hall');
+  await submitSignUp(page);
+  await tapButton(page, 'Move to my account');
+
+  await expect(getText(page, OFFICE_EMAIL)).toBeVisible();
 });

@@ -5,7 +5,7 @@ import {startSignedIn} from '../flows/account';
 import {fillApplicant, findOriginNearBoundary, getHeading, getItemRow, HARMAN_ORIGIN, openItem, shareItem, submitParcel} from '../flows/items';
 import {measureParcel, recordParcel, getRectangle} from '../flows/measure';
 import {captureState} from '../support/capture';
-import {getField, getText, launchApp, restartApp, setDeviceState, tapButton} from '../support/phone';
+import {getApiUrl, getField, getText, launchApp, restartApp, setDeviceState, tapButton} from '../support/phone';
 import {test} from '../support/test';
 
 const LONG_NAME = 'Fâneața moștenită de la bunici, dintre pârâu și drumul vechi spre pădurea Lempeș';
@@ -169,4 +169,19 @@ test('submit without a usable town hall', async ({page}) => {
   await tapButton(page, 'Keep private');
   await tapButton(page, 'Submit to town hall');
   await captureState(page, 'submit-offline-no-city');
+});
+
+test('the city list while loading and after a failure', async ({page}) => {
+  let releaseRequests = () => {};
+  const released = new Promise<void>(resolve => (releaseRequests = resolve));
+  await page.route(`${getApiUrl()}/cities`, route => released.then(() => route.abort()));
+  await startSignedIn(page, {items: ITEMS});
+  await openItem(page, 'Grandma’s field');
+  await tapButton(page, 'Submit to town hall');
+  await tapButton(page, 'Change the city');
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'submit-city-loading');
+  releaseRequests();
+  await getText(page, 'This could not be loaded').waitFor();
+  await captureState(page, 'submit-city-error');
 });

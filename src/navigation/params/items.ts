@@ -8,6 +8,7 @@ export type ItemsParams = {
   MyItems: undefined;
   ItemDetail: {itemId: string; showPublishInvitation?: boolean};
   Share: DeliveryFormParams;
-  Submit: DeliveryFormParams;
+  /** `isForPrinting` offers the PDF even when the town hall has an address. */
+  Submit: DeliveryFormParams & {isForPrinting?: boolean};
   Delivery: {itemId: string; deliveryId: string};
 };

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FocusedStatusBar} from '@/components/FocusedStatusBar';
 import {MissingItem} from '@/components/MissingItem';
 import {PublishInvitation} from '@/components/modals/PublishInvitation';
+import {VirtualList} from '@/components/VirtualList';
 import {useItem} from '@/hooks/useItem';
 import type {ScreenProps} from '@/navigation/routeParams';
 
@@ -33,7 +33,7 @@ export function ItemDetailScreen({route}: ScreenProps<'ItemDetail'>) {
       <FocusedStatusBar barStyle="light-content" />
       <ItemMap item={item} />
       <View className="-mt-5 flex-1 overflow-hidden rounded-t-2xl bg-white">
-        <FlashList
+        <VirtualList
           data={item.vertices}
           keyExtractor={vertex => String(vertex.seq)}
           renderItem={({item: vertex}) => <CoordinateRow vertex={vertex} />}

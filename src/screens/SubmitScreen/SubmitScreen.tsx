@@ -10,7 +10,7 @@ export function SubmitScreen({route: {params}}: ScreenProps<'Submit'>) {
   const {t} = useTranslation();
   const item = useItem(params.itemId);
   return item ? (
-    <SubmitForm item={item} replacedEntryId={params.replacedEntryId} />
+    <SubmitForm item={item} params={params} />
   ) : (
     <MissingItem title={t('delivery.submit.title')} />
   );

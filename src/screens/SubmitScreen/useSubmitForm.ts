@@ -9,6 +9,7 @@ import {useDisclosure} from '@/hooks/useDisclosure';
 import {useEnqueueDelivery} from '@/hooks/useEnqueueDelivery';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useLanguage} from '@/i18n/useLanguage';
+import type {RouteParams} from '@/navigation/routeParams';
 import {countRecentDeliveries} from '@/sync/deliveryHistory';
 import type {LocalItem} from '@/sync/item';
 
@@ -22,7 +23,7 @@ import {useTownHall} from './useTownHall';
 
 export function useSubmitForm(
   item: LocalItem,
-  replacedEntryId: string | undefined,
+  {replacedEntryId, isForPrinting}: RouteParams['Submit'],
 ) {
   const {t} = useTranslation();
   const language = useLanguage();
@@ -30,8 +31,8 @@ export function useSubmitForm(
   const history = useDeliveryHistory(item.id);
   const townHall = useTownHall(item);
   const repeatWarning = useDisclosure();
-  const type =
-    townHall.officeEmail === null ? ('pdf' as const) : ('submission' as const);
+  const type: 'pdf' | 'submission' =
+    isForPrinting || townHall.officeEmail === null ? 'pdf' : 'submission';
 
   const {control, formState, getValues, handleSubmit} =
     useForm<ApplicantValues>({

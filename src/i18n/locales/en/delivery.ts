@@ -12,10 +12,11 @@ export const delivery = {
   explanation: {
     offline:
       'It will go out by itself the next time Hotar is open with a connection.',
+    partlySent: 'Retry sends only to the addresses that failed.',
     signedOut: 'It will go out after you sign in again.',
     uploading: 'It is going out now. Keep Hotar open for a moment.',
     sending: 'It is going out now. You can close the app.',
-    sent: 'The e-mail went out {{time}}.',
+    sent: 'The e-mail went out ({{time}}).',
   },
   offlineForm:
     'You are offline. The e-mail will go out by itself the next time Hotar is open with a connection.',
@@ -146,7 +147,7 @@ export const deliveryErrors = {
   delivery_id_taken:
     'The e-mail could not be prepared. Check it and send again.',
   recipient_refused:
-    'The receiving server refused the address. Check that it is correct.',
+    'The receiving mail server refused the address. It may be wrong or no longer in use.',
   mail_unavailable: 'Our e-mail service did not answer. Try again.',
   send_interrupted:
     'Sending was interrupted, so the e-mail may or may not have arrived. Retry sends it again.',

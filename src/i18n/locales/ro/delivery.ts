@@ -13,15 +13,17 @@ export const delivery = {
   explanation: {
     offline:
       'Pleacă automat data viitoare când Hotar este deschis și ai internet.',
+    partlySent:
+      'Dacă reîncerci, e-mailul pleacă doar la adresele la care nu a ajuns.',
     signedOut: 'Pleacă după ce intri din nou în cont.',
     uploading: 'Se trimite acum. Mai ține puțin aplicația deschisă.',
     sending: 'Se trimite acum. Poți închide aplicația.',
-    sent: 'E-mailul a plecat: {{time}}.',
+    sent: 'E-mailul a plecat ({{time}}).',
   },
   offlineForm:
     'Nu ai internet. E-mailul pleacă automat data viitoare când Hotar este deschis și ai conexiune.',
   recovery: {
-    retry: 'Încearcă din nou',
+    retry: 'Reîncearcă',
     review: 'Verifică și retrimite',
     pdf: 'Cere PDF-ul de tipărit',
   },
@@ -145,7 +147,7 @@ export const deliveryErrors = {
   delivery_id_taken:
     'E-mailul nu a putut fi pregătit. Verifică-l și trimite din nou.',
   recipient_refused:
-    'Serverul destinatarului a refuzat adresa. Verifică dacă este corectă.',
+    'Serverul destinatarului a refuzat adresa. Poate este greșită sau nu mai este folosită.',
   mail_unavailable:
     'Serviciul nostru de e-mail nu a răspuns. Încearcă din nou.',
   send_interrupted:

@@ -18,7 +18,9 @@ export function DeliveryActions({record}: {record: DeliveryRecord}) {
   const {showToast} = useToast();
   const cancelSheet = useDisclosure();
   const recovery = useDeliveryRecovery(record, 'replace');
-  const {outboxEntry} = record;
+  const {outboxEntry, itemId} = record;
+  const isRefusedByOffice =
+    record.type === 'submission' && record.failureCode === 'recipient_refused';
 
   function cancelDelivery() {
     cancelSheet.close();
@@ -54,6 +56,16 @@ export function DeliveryActions({record}: {record: DeliveryRecord}) {
             cancelLabel={t('delivery.cancel.keep')}
           />
         </>
+      )}
+      {isRefusedByOffice && (
+        <Button
+          variant="text"
+          label={t('delivery.recovery.pdf')}
+          className="-my-2"
+          onPress={() =>
+            navigation.replace('Submit', {itemId, isForPrinting: true})
+          }
+        />
       )}
       {record.status === 'failed' ? (
         <Button {...recovery} />

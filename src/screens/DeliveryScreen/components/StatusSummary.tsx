@@ -35,7 +35,13 @@ export function StatusSummary({record}: {record: DeliveryRecord}) {
 
   function getExplanation(): string {
     if (status === 'failed') {
-      return translateReasonCode(t, record.failureCode ?? 'unknown');
+      const reason = translateReasonCode(t, record.failureCode ?? 'unknown');
+      const isPartlySent = record.recipients.some(
+        recipient => recipient.status === 'sent',
+      );
+      return isPartlySent
+        ? `${reason} ${t('delivery.explanation.partlySent')}`
+        : reason;
     }
     if (status === 'sent') {
       return t('delivery.explanation.sent', {

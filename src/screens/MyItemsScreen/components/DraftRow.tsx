@@ -59,6 +59,7 @@ export function DraftRow({draft, onDiscard}: DraftRowProps) {
       </Touchable>
       <IconButton
         icon={Trash}
+        className="-mr-3"
         accessibilityLabel={t('items.draft.discardLabel', {name: title})}
         onPress={() => onDiscard(draft)}
       />

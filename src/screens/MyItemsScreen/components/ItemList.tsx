@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +5,7 @@ import {View} from 'react-native';
 
 import {Divider} from '@/components/Divider';
 import {EmptyState} from '@/components/EmptyState';
+import {VirtualList} from '@/components/VirtualList';
 import type {Draft} from '@/sync/draft';
 
 import type {ItemListEntry} from '../useItemList';
@@ -34,7 +34,7 @@ export function ItemList({entries, onClearFilter}: ItemListProps) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={getEntryKey}
         getItemType={entry => entry.type}

@@ -28,7 +28,8 @@ import {RowContent} from './RowContent';
 function formatSubtitle(item: LocalItem, language: Language): string {
   const [firstVertex] = item.vertices;
   if (item.kind === 'point' && firstVertex) {
-    return formatStereo70Point(firstVertex, language);
+    // A narrow screen must not break the line between Y and its value.
+    return formatStereo70Point(firstVertex, language).replace('Y ', 'Y\u00a0');
   }
   const area = formatCompactArea(item.areaM2 ?? 0, language);
   return `${area} · ${formatCity(item) ?? formatDateTime(item.updatedAt, language)}`;

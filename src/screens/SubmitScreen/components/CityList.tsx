@@ -1,5 +1,4 @@
 import {formatCounty} from '@hotar/core';
-import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -11,6 +10,7 @@ import {ErrorState} from '@/components/ErrorState';
 import {ListSkeleton} from '@/components/ListSkeleton';
 import {OptionRow} from '@/components/OptionRow';
 import {SearchField} from '@/components/SearchField';
+import {VirtualList} from '@/components/VirtualList';
 import type {City} from '@/generated';
 import {useCities} from '@/hooks/useCities';
 import {useLanguage} from '@/i18n/useLanguage';
@@ -63,7 +63,7 @@ export function CityList({item, onSelect}: CityListProps) {
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      <VirtualList
         // Each search starts at the top of its results.
         key={appliedQuery}
         data={matches}

@@ -14,6 +14,7 @@ import {ScreenFrame} from '@/components/ScreenFrame';
 import {useDisclosure} from '@/hooks/useDisclosure';
 import {formatDateTime} from '@/i18n/formatDate';
 import {useLanguage} from '@/i18n/useLanguage';
+import type {RouteParams} from '@/navigation/routeParams';
 import type {LocalItem} from '@/sync/item';
 
 import {useSubmitForm} from '../useSubmitForm';
@@ -25,14 +26,14 @@ import {TownHallCard} from './TownHallCard';
 
 interface SubmitFormProps {
   item: LocalItem;
-  replacedEntryId: string | undefined;
+  params: RouteParams['Submit'];
 }
 
-export function SubmitForm({item, replacedEntryId}: SubmitFormProps) {
+export function SubmitForm({item, params}: SubmitFormProps) {
   const {t} = useTranslation();
   const language = useLanguage();
   const preview = useDisclosure();
-  const form = useSubmitForm(item, replacedEntryId);
+  const form = useSubmitForm(item, params);
   const {type, townHall, blockedReason, previousSubmission} = form;
   const isPdf = type === 'pdf';
   const footerMessage =
@@ -64,7 +65,7 @@ export function SubmitForm({item, replacedEntryId}: SubmitFormProps) {
       }>
       <TownHallCard item={item} townHall={townHall} />
       <NearbyCities item={item} townHall={townHall} />
-      {isPdf && (
+      {townHall.officeEmail === null && (
         <Notice tone="warning" message={t('delivery.submit.noOfficeAddress')} />
       )}
       <OverlapNotice item={item} />

@@ -64,6 +64,36 @@ test.describe('far from the target', () => {
     await expect(getText(page, ROUTE_SUMMARY)).toBeVisible();
   });
 
+  test('past the end of the road the arrow takes over', async ({page}) => {
+    test.skip(!process.env.REFERENCE_DATA_DIR, 'Needs the reference roads.');
+    await openPointDirections(page);
+    await expect(getText(page, /^Then [\d.]+ km off the road/)).toBeVisible();
+    await moveTo(page, 0, -1500);
+
+    await expect(getText(page, /^The road gets no closer/)).toBeVisible();
+    await expect(getText(page, /^Straight line, east/)).toBeVisible();
+  });
+
+  test('a server without tiles gives a straight line, and Retry', async ({
+    page,
+  }) => {
+    await page.route('**/routes', route =>
+      route.fulfill({
+        status: 503,
+        json: {code: 'routing_unavailable', message: ''},
+      }),
+    );
+    await openPointDirections(page);
+    await expect(
+      getText(page, 'Road routes are not available right now.'),
+    ).toBeVisible();
+    await expect(getText(page, /^Straight line/)).toBeVisible();
+
+    await page.unroute('**/routes');
+    await tapButton(page, 'Retry');
+    await expect(getText(page, ROUTE_SUMMARY)).toBeVisible();
+  });
+
   test('unconnected roads give the no-route state', async ({page}) => {
     test.skip(!process.env.REFERENCE_DATA_DIR, 'Needs the reference roads.');
     await tapButton(page, 'Find');
@@ -122,6 +152,20 @@ test.describe('within 200 m', () => {
     await tapButton(page, 'Progress');
     await tapButton(page, 'Mark 101 as not reached');
     await expect(getText(page, /0 reached/)).toBeVisible();
+  });
+
+  test('the arrow turns against the compass', async ({page}) => {
+    const getArrowAngle = () =>
+      page.getByTestId('direction-arrow').evaluate(arrow => {
+        const {a, b} = new DOMMatrix(getComputedStyle(arrow).transform);
+        return Math.round((Math.atan2(b, a) * 180) / Math.PI);
+      });
+    await openPointDirections(page);
+    await setDeviceState(page, {headingDeg: 90});
+
+    // The true bearing is 34°, and the declination between 6° and 7°.
+    await expect.poll(getArrowAngle).toBeLessThanOrEqual(-62);
+    expect(await getArrowAngle()).toBeGreaterThanOrEqual(-63);
   });
 
   test('arrival with poor accuracy says so', async ({page}) => {

@@ -60,6 +60,8 @@ test('directions far', async ({page}) => {
   await startStakeOut(page);
   await getText(page, /min ·/).waitFor();
   await captureState(page, 'directions-route');
+  await setPosition(page, {lat: 45.665, lon: 25.58});
+  await captureState(page, 'directions-driving');
   await setDeviceState(page, {isAirplaneMode: true});
   await setPosition(page, {lat: 45.66, lon: 25.64});
   await captureState(page, 'directions-offline');
@@ -68,6 +70,15 @@ test('directions far', async ({page}) => {
   await captureState(page, 'directions-no-route');
   await page.evaluate(() => window.device.changePermission('denied'));
   await captureState(page, 'directions-no-permission');
+});
+
+test('directions loading', async ({page}) => {
+  await launchApp(page, {position: {lat: 45.6427, lon: 25.5887}});
+  await page.route('**/routes', () => {});
+  await tapButton(page, 'Find');
+  await searchStereo70(page, '469400', '549950');
+  await tapButton(page, 'Go');
+  await captureState(page, 'directions-loading');
 });
 
 test('directions near', async ({page}) => {

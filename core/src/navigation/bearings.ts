@@ -23,8 +23,8 @@ const RELATIVE_DIRECTIONS = [
   'aheadLeft',
 ] as const;
 
-export type RelativeDirection = (typeof RELATIVE_DIRECTIONS)[number];
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type RelativeDirection = (typeof RELATIVE_DIRECTIONS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export interface Guidance {
   distanceM: number;

@@ -11,12 +11,12 @@ import {readMarkedValue} from './markedRow';
 import {normalizeTypography} from './numbers';
 
 /** The text of the X or latitude field, and of the Y or longitude field. */
-export interface CoordinateFields {
+interface CoordinateFields {
   north: string;
   east: string;
 }
 
-export type CoordinateFieldsResult =
+type CoordinateFieldsResult =
   | {status: 'unreadable'; fieldNames: (keyof CoordinateFields)[]}
   /** `values` holds the northing or latitude, then the easting or longitude. */
   | {status: 'read'; values: ValuePair};

@@ -17,7 +17,7 @@ const REFUSAL_CODES = [
   'unsupported_encoding',
 ] as const;
 
-export type CoordinateTextErrorCode =
+type CoordinateTextErrorCode =
   | 'unreadable_line'
   | 'ambiguous_line'
   | 'outside_romania'
@@ -31,7 +31,7 @@ export interface CoordinateTextError {
 
 export type LabelledPoint = GeoPoint & {label?: string};
 
-export interface CoordinateTextResult {
+interface CoordinateTextResult {
   points: LabelledPoint[];
   errors: CoordinateTextError[];
 }

@@ -56,7 +56,7 @@ const SINGLE_VALUE = new RegExp(
   'i',
 );
 
-export interface MarkedValue {
+interface MarkedValue {
   value: number;
   axisName: string;
 }

@@ -21,7 +21,7 @@ import {useApiClient} from '@/hooks/useApiClient';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useLanguage} from '@/i18n/useLanguage';
 
-export interface DecodedRoute extends RoadRoute {
+interface DecodedRoute extends RoadRoute {
   endpoints: RouteEndpoints;
   roadEnd: GeoPoint;
 }

@@ -23,10 +23,9 @@ export interface FindFormValues {
   parcelId: string;
 }
 
-export type FindFieldName = 'north' | 'east' | 'parcelId';
+type FindFieldName = 'north' | 'east' | 'parcelId';
 
-export type FindFormResult =
-  {query: FindQuery} | {errors: [FindFieldName, string][]};
+type FindFormResult = {query: FindQuery} | {errors: [FindFieldName, string][]};
 
 /** The errors are reason codes. */
 export function readFindForm(values: FindFormValues): FindFormResult {

@@ -7,7 +7,7 @@ import {useItems} from '@/hooks/useItems';
 import {usePublicParcelLookup} from '@/hooks/usePublicParcelLookup';
 import type {DirectionsTarget} from '@/navigation/params/find';
 
-export interface SwappedReading {
+interface SwappedReading {
   query: FindQuery;
   point: GeoPoint;
 }

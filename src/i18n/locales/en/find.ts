@@ -93,6 +93,7 @@ export const find = {
   directions: {
     title: 'Directions',
     close: 'Close directions',
+    needsLocation: 'Hotar needs your precise location to guide you.',
     destination: 'Destination',
     corner: 'Corner {{label}}',
     point: 'Point {{label}}',

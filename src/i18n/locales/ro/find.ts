@@ -100,6 +100,7 @@ export const find = {
   directions: {
     title: 'Indicații',
     close: 'Închide indicațiile',
+    needsLocation: 'Hotar are nevoie de locația ta exactă ca să te ghideze.',
     destination: 'Destinație',
     corner: 'Colțul {{label}}',
     point: 'Punctul {{label}}',

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/IconButton';
 import {GpsPill} from '@/components/map/GpsPill';
-import {LocationNotice} from '@/components/map/LocationNotice';
 import {MapFrame} from '@/components/map/MapFrame';
 import {TargetLayer} from '@/components/map/TargetLayer';
 import {useKeepAwake} from '@/hooks/useKeepAwake';
@@ -17,6 +16,7 @@ import {useRoadRoute} from '../useRoadRoute';
 import {useStakeOut} from '../useStakeOut';
 import {DashedLeg} from './DashedLeg';
 import {GuidancePanel} from './GuidancePanel';
+import {NoPositionPanel} from './NoPositionPanel';
 import {ProgressMenu} from './ProgressMenu';
 import {RouteLine} from './RouteLine';
 
@@ -67,7 +67,7 @@ export function DirectionsView({target}: {target: NavigationTarget}) {
             targetPoint={targetPoint}
           />
         ) : (
-          <LocationNotice />
+          <NoPositionPanel />
         )
       }>
       {road.route && !isNear && <RouteLine points={road.route.shape} />}

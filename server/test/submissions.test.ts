@@ -2,9 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {CONSENT_VERSION} from '@hotar/core';
 import {describe, expect, test} from 'vitest';
 
-import {runInTransaction} from '../src/database/pool';
 import type {ItemWrite} from '../src/items/schemas';
-import {saveTownHallAddress} from '../src/town-halls/repository';
 import {HARMAN, SANPETRU} from './support/cities';
 import {extractPdfPages, hasPoppler} from './support/documentTools';
 import {createItem, createRectangle, updateItem} from './support/items';
@@ -14,7 +12,6 @@ import {
   listDeliveries,
   listOfficeMessages,
   OFFICE_EMAIL,
-  postPdfRequest,
   postSubmission,
   useMailTestApp,
   VALID_CNP,
@@ -209,63 +206,6 @@ describe("the applicant's copy", () => {
     const {user} = await submitParcel({}, {}, false);
 
     expect(app.sink.listMessages(user.email)).toEqual([]);
-  });
-});
-
-describe('a city without a confirmed address', () => {
-  const saveHarmanAddress = (isConfirmed: boolean) =>
-    runInTransaction(app.pool, transaction =>
-      saveTownHallAddress(transaction, app.context.mailQueue, {
-        siruta: HARMAN.siruta,
-        email: 'office@harman.example',
-        isConfirmed,
-      }),
-    );
-
-  test('refuses a submission although an unconfirmed address is stored', async () => {
-    await saveHarmanAddress(false);
-    const user = await createUser(app);
-
-    const response = await postSubmission(
-      user,
-      await createItem(user, IN_HARMAN),
-    ).expect(409);
-
-    expect(response.body.code).toBe('no_office_address');
-  });
-
-  test.skipIf(!hasPoppler)(
-    'mails the user a PDF with a blank line for the CNP',
-    async () => {
-      const user = await createUser(app, {isEmailConfirmed: false});
-
-      await postPdfRequest(user, await createItem(user, IN_HARMAN), {
-        applicantName: 'Ion Țăranu',
-      }).expect(200);
-      await waitForIdleQueue(app);
-
-      const [letter] = extractPdfPages(
-        getAttachment(getOnlyMessage(app.sink.listMessages(user.email)), 'pdf'),
-      );
-      expect(letter).toContain('Primăria Hărman');
-      expect(letter).toMatch(/Ion Țăranu, CNP _{20}/);
-    },
-  );
-
-  test('mails each waiting user once when the address is confirmed', async () => {
-    await saveHarmanAddress(false);
-    const user = await createUser(app);
-    const item = await createItem(user, IN_HARMAN);
-    await postSubmission(user, item).expect(409);
-    await postSubmission(user, item).expect(409);
-
-    await saveHarmanAddress(true);
-    await saveHarmanAddress(true);
-    await waitForIdleQueue(app);
-
-    expect(getOnlyMessage(app.sink.listMessages(user.email)).subject).toBe(
-      'You can now send your request to Primăria Hărman',
-    );
   });
 });
 

@@ -18,18 +18,14 @@ export interface ImportProblem {
 const DELIMITERS = [',', ';', '\t'];
 const MAX_LISTED_PROBLEMS = 20;
 
-export class ImportFileError extends OperatorError {
-  override name = 'ImportFileError';
-}
-
-export function createImportError(problems: ImportProblem[]): ImportFileError {
+export function createImportError(problems: ImportProblem[]): OperatorError {
   const lines = problems
     .slice(0, MAX_LISTED_PROBLEMS)
     .map(({lineNumber, message}) => `Line ${lineNumber}: ${message}`);
   if (problems.length > lines.length) {
     lines.push(`${problems.length - lines.length} more errors are not listed.`);
   }
-  return new ImportFileError([...lines, 'Nothing was imported.'].join('\n'));
+  return new OperatorError([...lines, 'Nothing was imported.'].join('\n'));
 }
 
 interface CsvRecord {
@@ -79,7 +75,7 @@ function findTable(text: string, requiredColumns: string[]) {
       }
     }
   }
-  throw new ImportFileError(
+  throw new OperatorError(
     `No header row with the columns ${requiredColumns.join(', ')} was found. Separate columns with commas, semicolons or tabs.`,
   );
 }
@@ -89,7 +85,7 @@ function findTable(text: string, requiredColumns: string[]) {
  * trimmed strings, and empty cells as `undefined`; a column whose schema
  * accepts `undefined` may be absent. Other columns are ignored.
  *
- * @throws ImportFileError naming the line of each invalid row.
+ * @throws OperatorError naming the line of each invalid row.
  */
 export function parseImportText<Schema extends z.ZodObject>(
   text: string,
@@ -111,7 +107,7 @@ export function parseImportText<Schema extends z.ZodObject>(
   });
 
   if (records.length === 0) {
-    throw new ImportFileError('The file has a header and no data rows.');
+    throw new OperatorError('The file has a header and no data rows.');
   }
 
   const rows: ImportRow<z.output<Schema>>[] = [];
@@ -158,13 +154,13 @@ export async function readImportFile<Schema extends z.ZodObject>(
   schema: Schema,
 ): Promise<ImportRow<z.output<Schema>>[]> {
   const content = await readFile(filePath).catch((error: Error) => {
-    throw new ImportFileError(`Cannot read the file: ${error.message}`);
+    throw new OperatorError(`Cannot read the file: ${error.message}`);
   });
   let text: string;
   try {
     text = new TextDecoder('utf-8', {fatal: true}).decode(content);
   } catch {
-    throw new ImportFileError(
+    throw new OperatorError(
       `${filePath} is not UTF-8 text. In Excel, save it as "CSV UTF-8".`,
     );
   }

@@ -51,7 +51,7 @@ const OFFICE_CONFIRMED_TEXTS = {
     introduction: (townHall: string) =>
       `Am confirmat adresa de e-mail pentru ${townHall}. Poți trimite cererea de înregistrare direct din aplicație.`,
     steps: [
-      'Deschide Hotar și lista măsurătorilor tale.',
+      'Deschide Hotar și apasă Măsurători.',
       'Alege parcela.',
       'Apasă Trimite la primărie.',
     ],

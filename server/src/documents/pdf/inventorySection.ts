@@ -5,13 +5,13 @@ import {
   CONTENT_WIDTH,
   drawRule,
   getRemainingHeight,
+  HEADING_HEIGHT,
   MARGINS,
   reserveHeight,
-  writeParagraph,
+  writeHeading,
   type Pdf,
 } from './page';
 
-const HEADING_HEIGHT = 19;
 const HEADER_HEIGHT = 17;
 const ROW_HEIGHT = 14;
 const CELL_PADDING = 6;
@@ -98,9 +98,7 @@ export function writeInventorySection(
     pdf,
     calculateInventoryHeight({...inventory, rows: inventory.rows.slice(0, 3)}),
   );
-  const headingY = pdf.y;
-  writeParagraph(pdf, title, {fontSize: 11, isBold: true});
-  pdf.y = headingY + HEADING_HEIGHT;
+  writeHeading(pdf, title);
   writeHeader();
   inventory.rows.forEach((row, index) => {
     if (getRemainingHeight(pdf) < ROW_HEIGHT) {

@@ -65,6 +65,14 @@ export function writeParagraph(
   pdf.y += spaceAfter;
 }
 
+export const HEADING_HEIGHT = 19;
+
+export function writeHeading(pdf: Pdf, text: string): void {
+  const {y} = pdf;
+  writeParagraph(pdf, text, {fontSize: 11, isBold: true});
+  pdf.y = y + HEADING_HEIGHT;
+}
+
 export function drawRule(
   pdf: Pdf,
   y: number,

@@ -12,14 +12,15 @@ import {
   applyTextStyle,
   CONTENT_WIDTH,
   getRemainingHeight,
+  HEADING_HEIGHT,
   MARGINS,
   reserveHeight,
+  writeHeading,
   writeParagraph,
   type Pdf,
 } from './page';
 
 const MIN_HEIGHT = 250;
-const HEADING_HEIGHT = 19;
 const LEGEND_HEIGHT = 28;
 
 function paintText(
@@ -92,7 +93,7 @@ export function writeSketchSection(
   const headingY = pdf.y;
   const top = headingY + HEADING_HEIGHT;
 
-  writeParagraph(pdf, texts.sketch, {fontSize: 11, isBold: true});
+  writeHeading(pdf, texts.sketch);
   pdf.y = headingY + 2;
   writeParagraph(
     pdf,

@@ -6,3 +6,4 @@ export * from './export';
 export * from './formatting';
 export * from './parsing';
 export * from './navigation';
+export * from './request';

@@ -20,6 +20,7 @@ await build({
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
+  tsconfig: 'tsconfig.json',
   platform: 'node',
   format: 'esm',
   target: 'node20',

@@ -1,8 +1,12 @@
 import type {Page} from '@playwright/test';
 
 import {createCircle} from '../core/test/fixtures';
-import {createNewParcel, createVertices} from '../test/itemFixtures';
-import {startSignedIn} from './flows/account';
+import {
+  createNewParcel,
+  createRectangle,
+  createVertices,
+} from '../test/itemFixtures';
+import {createAccount, pushItems, startSignedIn} from './flows/account';
 import {openItem} from './flows/items';
 import {
   dragVertex,
@@ -169,4 +173,26 @@ test('a parcel of 2,000 vertices stays editable, and one more is refused', async
   await tapButton(page, /^Corner 2 ·/);
   await tapButton(page, 'Delete corner');
   await expect(getText(page, '1,999 corners')).toBeVisible();
+});
+
+test('a tap snaps to the vertex of another user’s public parcel', async ({
+  page,
+}) => {
+  const origin = {x70: 471_300, y70: 552_700};
+  const neighbor = createNewParcel({
+    visibility: 'public',
+    vertices: createRectangle(origin),
+  });
+  await pushItems(await createAccount(), [neighbor]);
+  await launchApp(page, {position: getOffsetPosition(-5, -5, origin)});
+  await tapButton(page, 'Measure parcel');
+  await tapButton(page, 'Digitize');
+  await expect(
+    page.locator('.map-polygon').filter({visible: true}).first(),
+  ).toBeVisible();
+
+  await tapMap(page, getOffsetPosition(-0.7, -0.7, origin));
+
+  await tapButton(page, 'Corner list');
+  await expect(getText(page, 'X 471300.00 · Y 552700.00')).toBeVisible();
 });

@@ -4,16 +4,16 @@ import {createCircle} from '../../core/test/fixtures';
 import {createNewParcel, createVertices} from '../../test/itemFixtures';
 import {startSignedIn} from '../flows/account';
 import {openItem} from '../flows/items';
-import {advanceClock, dragVertex, getOffsetPosition, getRectangle, recordParcel, recordVertex, setPosition, tapMap} from '../flows/measure';
+import { dragVertex, getOffsetPosition, getRectangle, installClock, recordParcel, recordVertex, setPosition, tapMap} from '../flows/measure';
 import {captureState} from '../support/capture';
 import {getField, getText, launchApp, setDeviceState, tapButton} from '../support/phone';
 import {test} from '../support/test';
 
 const [A, B, C, D] = getRectangle();
 
-const dismissFeedback = (page: Page) => advanceClock(page, 8000);
+const dismissFeedback = (page: Page) => page.clock.runFor( 8000);
 
-async function openMap(page: Page) {await advanceClock(page, 0); await launchApp(page, {position: A});}
+async function openMap(page: Page) {await installClock(page); await launchApp(page, {position: A});}
 
 test('parcel from the first vertex to a ring', async ({page}) => {
 await openMap(page);
@@ -77,7 +77,7 @@ await openMap(page);
   const arc = Array.from({length: 20}, (_, step) => getOffsetPosition(25 * Math.sin(step / 6), 25 - 25 * Math.cos(step / 6)));
   
   await page.evaluate(waypoints => window.device.walk(waypoints, 4), arc);
-  await advanceClock(page, 21_000);
+  await page.clock.runFor( 21_000);
   await captureState(page, 'walk-recording');
   await setDeviceState(page, {isForeground: false});
   await setPosition(page, getOffsetPosition(-20, 30));
@@ -114,7 +114,8 @@ await openMap(page);
   await getField(page, 'Name').fill('Lotul bunicii');
   await getField(page, /^Area in the deed/).fill('două');
   await tapButton(page, 'Save parcel');
-  await captureState(page, 'form-parcel-error');
+  await getText(page, /as a number/).scrollIntoViewIfNeeded();
+await captureState(page, 'form-parcel-error');
 });
 
 test('editing a parcel of 2,000 vertices', async ({page}) => {

@@ -1,28 +1,23 @@
 import {expect, type Page} from '@playwright/test';
 
-import {
-  convertToLatLon,
-  type LatLon,
-  type Stereo70Point,
-} from '../../core/src/stereo70';
+import {convertToLatLon, type LatLon} from '../../core/src/stereo70';
+import {PARCEL_ORIGIN} from '../../test/itemFixtures';
 import {getButton, getField, getText, tapButton} from '../support/phone';
 
-/** In the fields of Sânpetru, Brașov. */
-const DEFAULT_ORIGIN: Stereo70Point = {x70: 469_400, y70: 549_950};
 const RECORDING_DURATION_MS = 10_000;
 
 /** The position at an offset in Stereo 70 metres from `origin`. */
 export function getOffsetPosition(
   northM: number,
   eastM: number,
-  origin = DEFAULT_ORIGIN,
+  origin = PARCEL_ORIGIN,
 ): LatLon {
   return convertToLatLon({x70: origin.x70 + northM, y70: origin.y70 + eastM});
 }
 
 /** The vertices of a 50 × 40 m rectangle whose south-west vertex is `origin`. */
 export function getRectangle(
-  origin = DEFAULT_ORIGIN,
+  origin = PARCEL_ORIGIN,
 ): [LatLon, LatLon, LatLon, LatLon] {
   return [
     getOffsetPosition(0, 0, origin),
@@ -34,13 +29,18 @@ export function getRectangle(
 
 const pagesWithClock = new WeakSet<Page>();
 
-/** Runs the timers that were set since the first call for `page`, which takes over its clock. */
-export async function advanceClock(page: Page, durationMs: number) {
+/**
+ * Takes over the page's clock, which keeps running. Timers that were set earlier can no longer be
+ * cleared, so this waits until an open map has started.
+ */
+export async function installClock(page: Page) {
   if (!pagesWithClock.has(page)) {
     pagesWithClock.add(page);
+    await page.waitForFunction(
+      () => !window.device || window.device.map.isReady(),
+    );
     await page.clock.install();
   }
-  await page.clock.runFor(durationMs);
 }
 
 export function setPosition(page: Page, position: LatLon) {
@@ -75,11 +75,11 @@ export async function dragVertex(page: Page, from: LatLon, to: LatLon) {
 
 /** Stands at `position` and records it. It advances the page's clock instead of waiting 10 s. */
 export async function recordVertex(page: Page, position: LatLon) {
-  await advanceClock(page, 0);
+  await installClock(page);
   await setPosition(page, position);
   await tapButton(page, 'Record GPS');
   await expect(getText(page, 'Stand still')).toBeVisible();
-  await advanceClock(page, RECORDING_DURATION_MS);
+  await page.clock.runFor(RECORDING_DURATION_MS);
   await expect(getButton(page, 'Record GPS')).toBeVisible();
 }
 
@@ -93,7 +93,7 @@ export interface ItemDetails {
 }
 
 /** Continues from a measuring screen through the details form to Item detail. */
-export async function saveMeasurement(
+async function saveMeasurement(
   page: Page,
   {name, landUse, ownerNames, note, deedArea}: ItemDetails,
 ) {
@@ -120,6 +120,7 @@ export async function recordParcel(
   page: Page,
   vertices: LatLon[] = getRectangle(),
 ) {
+  await installClock(page);
   await tapButton(page, 'Measure parcel');
   for (const vertex of vertices) {
     await recordVertex(page, vertex);
@@ -143,6 +144,7 @@ export async function measurePoint(
     ...details
   }: ItemDetails & {position?: LatLon},
 ) {
+  await installClock(page);
   await tapButton(page, 'Measure point');
   await recordVertex(page, position);
   await saveMeasurement(page, details);

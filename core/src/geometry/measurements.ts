@@ -112,18 +112,6 @@ export function calculateLatLonBounds(points: readonly LatLon[]): LatLonBounds {
   return bounds;
 }
 
-export function doBoundsIntersect(
-  first: LatLonBounds,
-  second: LatLonBounds,
-): boolean {
-  return (
-    first.west <= second.east &&
-    second.west <= first.east &&
-    first.south <= second.north &&
-    second.south <= first.north
-  );
-}
-
 /** Distance in metres from `point` to the nearest point of the segment from `start` to `end`. */
 export function calculateSegmentDistance(
   point: Stereo70Point,

@@ -1,15 +1,11 @@
 import {hasCrossingEdges} from './crossings';
 import {calculateArea, type Ring} from './measurements';
 
-export const POLYGON_ERROR_CODES = [
-  'too_few_vertices',
-  'edges_cross',
-  'area_too_small',
-] as const;
-export type PolygonErrorCode = (typeof POLYGON_ERROR_CODES)[number];
+export type PolygonErrorCode =
+  'too_few_vertices' | 'edges_cross' | 'area_too_small';
 
 export const MIN_PARCEL_VERTEX_COUNT = 3;
-export const MIN_PARCEL_AREA_M2 = 1;
+const MIN_PARCEL_AREA_M2 = 1;
 
 /** Returns why `ring` is not a valid parcel, or `null` when it is valid. */
 export function findPolygonError(ring: Ring): PolygonErrorCode | null {

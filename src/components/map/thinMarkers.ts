@@ -8,9 +8,9 @@ import {
 import type {MapViewport} from '@/services';
 
 const MIN_VERTEX_SPACING_DP = 30;
-/** Markers of four-digit numbers are wider, and many markers slow a native map down. */
-const DENSE_VERTEX_SPACING_DP = 56;
-const DENSE_RING_VERTEX_COUNT = 50;
+/** Wider, so that the markers of a walked or detailed outline do not hide it. */
+const DENSE_VERTEX_SPACING_DP = 64;
+const DENSE_RING_VERTEX_COUNT = 12;
 const MAX_VERTEX_MARKER_COUNT = 60;
 const MIN_LABELED_SIDE_LENGTH_DP = 84;
 const MAX_SIDE_LABEL_COUNT = 30;

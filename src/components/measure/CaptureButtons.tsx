@@ -31,7 +31,7 @@ export function CaptureButtons({
   return (
     <View className="flex-row gap-2">
       <Button
-        className="flex-[6] gap-1.5 px-1.5"
+        className="flex-[6] gap-1.5 px-2"
         variant={isPrimary ? 'primary' : 'secondary'}
         icon={Satellite}
         label={t('measure.recordGps')}
@@ -40,8 +40,8 @@ export function CaptureButtons({
       />
       <Button
         className={mergeClasses(
-          'flex-[5] gap-1.5 px-1.5',
-          isDigitizing && 'border-2 border-brand-50 px-1',
+          'flex-[5] gap-1.5 px-2',
+          isDigitizing && 'border-2 border-brand-50 px-1.5',
         )}
         variant={
           isPrimary && isFixPoor && !isDigitizing ? 'primary' : 'secondary'

@@ -1,4 +1,10 @@
-import {convertToLatLon, MAX_DEVICE_DISTANCE_M} from '@hotar/core';
+import {
+  calculateCentroid,
+  convertToLatLon,
+  MAX_DEVICE_DISTANCE_M,
+  type Ring,
+} from '@hotar/core';
+import {useMemo} from 'react';
 
 import {colors} from '@/constants/theme';
 import {useDevicePosition} from '@/hooks/useLocation';
@@ -10,18 +16,33 @@ import {Z_INDEX} from '../map/zIndex';
 /** Below this radius on screen, the label would cover the circle. */
 const MIN_LABELED_RADIUS_DP = 40;
 
+interface DeviceRangeCircleProps {
+  /** The label goes on the side away from these, clear of their side lengths. */
+  vertices?: Ring;
+  metersPerDp?: number;
+}
+
 /** The area around the device in which a vertex can be placed. */
 export function DeviceRangeCircle({
+  vertices,
   metersPerDp = Infinity,
-}: {
-  metersPerDp?: number;
-}) {
+}: DeviceRangeCircleProps) {
   const {Circle} = useServices().map;
   const position = useDevicePosition();
+  const centroid = useMemo(
+    () =>
+      vertices && vertices.length > 1 ? calculateCentroid(vertices) : null,
+    [vertices],
+  );
 
   if (!position) {
     return null;
   }
+  const isLabelNorth = centroid !== null && centroid.x70 < position.x70;
+  const labelPosition = convertToLatLon({
+    x70: position.x70 + (isLabelNorth ? 1 : -1) * MAX_DEVICE_DISTANCE_M,
+    y70: position.y70,
+  });
   return (
     <>
       <Circle
@@ -35,10 +56,7 @@ export function DeviceRangeCircle({
       />
       {MAX_DEVICE_DISTANCE_M / metersPerDp >= MIN_LABELED_RADIUS_DP && (
         <LabelMarker
-          position={convertToLatLon({
-            x70: position.x70 - MAX_DEVICE_DISTANCE_M,
-            y70: position.y70,
-          })}
+          position={labelPosition}
           text={`${MAX_DEVICE_DISTANCE_M} m`}
         />
       )}

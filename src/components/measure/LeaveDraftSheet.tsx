@@ -37,7 +37,7 @@ export function LeaveDraftSheet({
           />
           <Button
             variant="outline"
-            label={t('common.cancel')}
+            label={t('measure.leave.cancel')}
             onPress={guard.cancelLeave}
           />
           <Button

@@ -21,8 +21,15 @@ export function ItemFormScreen({route}: ScreenProps<'ItemForm'>) {
   const draftHandle = useDraft('parcel', route.params);
   const {draft} = draftHandle;
   const {kind} = draft;
-  const {control, saveErrorCode, isGeometryValid, submit, guard, editGeometry} =
-    useItemForm(draftHandle);
+  const {
+    control,
+    saveErrorCode,
+
+    isGeometryValid,
+    submit,
+    guard,
+    editGeometry,
+  } = useItemForm(draftHandle);
 
   return (
     <ScreenFrame
@@ -37,6 +44,7 @@ export function ItemFormScreen({route}: ScreenProps<'ItemForm'>) {
               message={translateReasonCode(t, saveErrorCode)}
             />
           )}
+
           {!isGeometryValid && (
             <Notice
               tone="warning"

@@ -81,6 +81,7 @@ export function useItemForm({draft, updateDraft, discardDraft}: DraftHandle) {
   return {
     control,
     saveErrorCode,
+
     isGeometryValid:
       kind === 'parcel'
         ? findPolygonError(draft.vertices) === null

@@ -57,32 +57,31 @@ export function MeasureParcelScreen({route}: ScreenProps<'MeasureParcel'>) {
           </MeasureTopBar>
         }
         pills={
+          feedback ? (
+            <FeedbackBanner feedback={feedback} />
+          ) : (
+            editor.isDigitizing && <DigitizeHint />
+          )
+        }
+        sideButtons={
           <>
             {editor.canRedo && (
               <IconButton
-                className="self-end"
                 variant="floating"
                 icon={Redo2}
                 accessibilityLabel={t('measure.redo')}
                 onPress={editor.redoEdit}
               />
             )}
-            {feedback ? (
-              <FeedbackBanner feedback={feedback} />
-            ) : (
-              editor.isDigitizing && <DigitizeHint />
+            {!isCapturing && (
+              <IconButton
+                variant="floating"
+                icon={ListOrdered}
+                accessibilityLabel={t('measure.list.title')}
+                onPress={listSheet.open}
+              />
             )}
           </>
-        }
-        sideButtons={
-          !isCapturing && (
-            <IconButton
-              variant="floating"
-              icon={ListOrdered}
-              accessibilityLabel={t('measure.list.title')}
-              onPress={listSheet.open}
-            />
-          )
         }
         overlay={
           drag.handlePoint &&
@@ -120,7 +119,10 @@ export function MeasureParcelScreen({route}: ScreenProps<'MeasureParcel'>) {
           viewport={camera.viewport}
           excludedItemId={draft.id}
         />
-        <DeviceRangeCircle metersPerDp={camera.viewport?.metersPerDp} />
+        <DeviceRangeCircle
+          vertices={editor.vertices}
+          metersPerDp={camera.viewport?.metersPerDp}
+        />
         <DraftLayer editor={editor} dragPosition={drag.previewPosition} />
       </MapFrame>
       <VertexListSheet

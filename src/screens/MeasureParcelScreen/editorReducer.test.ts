@@ -154,6 +154,13 @@ describe('reduceEditor', () => {
     ]);
   });
 
+  it('adds no track sample beyond 2,000 vertices', () => {
+    const state = createEditorState(Array(2000).fill(createCapturedVertex(A)));
+    expect(reduceEditor(state, createSampleAction(B)).vertices).toHaveLength(
+      2000,
+    );
+  });
+
   it('trims a track that passed its starting point', () => {
     const state = applyActions(addVertices(A, B, C, D, createPoint(-3, 2)), {
       type: 'finishTrack',

@@ -2,6 +2,7 @@ import {
   type CapturedVertex,
   countOvershootVertices,
   extendTrack,
+  LIMITS,
   type TrackWindow,
 } from '@hotar/core';
 import {match} from 'ts-pattern';
@@ -89,6 +90,9 @@ function addTrackSample(
   sample: CapturedVertex,
   isAfterGap: boolean,
 ): EditorState {
+  if (state.vertices.length >= LIMITS.verticesPerParcel) {
+    return state;
+  }
   if (isAfterGap) {
     return {
       ...commitEdit(state, [...state.vertices, {...sample, isAfterGap}]),

@@ -1,5 +1,5 @@
 import type {LatLon} from '@hotar/core';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
 import type {ScreenPoint} from '@/services';
 
@@ -18,10 +18,16 @@ export function useVertexDrag({
   const [isDragging, setIsDragging] = useState(false);
   const [previewPosition, setPreviewPosition] = useState<LatLon | null>(null);
 
+  // An unmounted handle reports no end of its drag, so hiding it ends the drag too.
+  const hideHandle = useCallback(() => {
+    setHandlePoint(null);
+    setIsDragging(false);
+  }, []);
+
   // The map reports a new viewport after every move, which shows the handle again.
   useEffect(() => {
     let isCurrent = true;
-    setHandlePoint(null);
+    hideHandle();
     if (vertex) {
       mapRef.current
         ?.getScreenPoint(vertex)
@@ -30,7 +36,7 @@ export function useVertexDrag({
     return () => {
       isCurrent = false;
     };
-  }, [vertex, viewport, mapRef]);
+  }, [vertex, viewport, mapRef, hideHandle]);
 
   async function getDraggedPosition(offset: ScreenPoint) {
     return (
@@ -52,7 +58,7 @@ export function useVertexDrag({
     handlePoint,
     isDragging,
     previewPosition: isDragging ? previewPosition : null,
-    hideHandle: () => setHandlePoint(null),
+    hideHandle,
     cancelDrag,
     async updateDrag(offset: ScreenPoint) {
       setIsDragging(true);

@@ -10,7 +10,8 @@ export const measure = {
     'The phone’s storage is full. Free some space and keep the app open, or this measurement will be lost.',
   poorFix: {
     idle: 'GPS is too weak to record (worse than 20 m). Wait under open sky, or use Digitize.',
-    digitizing: 'Weak GPS: the blue dot may be far off. Trust the imagery.',
+    digitizing:
+      'Weak GPS: the blue dot may be far off. Check the spot carefully.',
     walking:
       'GPS is too weak, so nothing is recorded. Stop and wait for a better signal.',
   },
@@ -68,7 +69,7 @@ export const measure = {
       second: {
         title: 'Go to the next corner',
         message:
-          'Follow the edge of the land and record again. Saving needs 3 corners.',
+          'Follow the edge of the land, then add it. Saving needs 3 corners.',
       },
       third: {
         title: 'Go to the third corner',
@@ -126,6 +127,7 @@ export const measure = {
     message:
       'It is not saved yet. You can keep it in My items and finish it later.',
     editMessage: 'Your changes on the map are not saved yet.',
+    cancel: 'Cancel',
     keepDraft: 'Keep for later',
     keepChanges: 'Keep the changes',
     discard: {

@@ -10,7 +10,7 @@ export const measure = {
     'Memoria telefonului este plină. Eliberează spațiu fără să închizi aplicația, altfel pierzi măsurătoarea.',
   poorFix: {
     idle: 'Semnalul GPS e prea slab (peste 20 m). Așteaptă sub cerul liber sau apasă Pune pe hartă.',
-    digitizing: 'GPS slab: punctul albastru poate greși. Ia-te după imagine.',
+    digitizing: 'GPS slab: punctul albastru poate greși. Verifică bine locul.',
     walking:
       'Semnalul GPS e prea slab și nu se înregistrează nimic. Oprește-te până revine.',
   },
@@ -130,6 +130,7 @@ export const measure = {
     message:
       'Nu ai salvat încă. O poți păstra în Măsurători, ca să o termini mai târziu.',
     editMessage: 'Modificările de pe hartă nu sunt salvate încă.',
+    cancel: 'Înapoi la hartă',
     keepDraft: 'Păstrează pentru mai târziu',
     keepChanges: 'Păstrează modificările',
     discard: {

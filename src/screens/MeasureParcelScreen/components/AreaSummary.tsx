@@ -63,10 +63,8 @@ export const AreaSummary = memo(function AreaSummary({
           </View>
         </View>
       </View>
-      <View className="flex-row justify-between gap-3">
-        <AppText
-          variant="secondary"
-          className="shrink">{`${formatHectares(areaM2, language)} · ${uncertainty}`}</AppText>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <AppText variant="secondary">{`${formatHectares(areaM2, language)} · ${uncertainty}`}</AppText>
         <AppText variant="secondary">
           {t('common.cornerCount', {count: vertices.length})}
         </AppText>

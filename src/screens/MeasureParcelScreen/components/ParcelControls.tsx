@@ -50,7 +50,7 @@ export function ParcelControls({
   }
   const saveButton = (
     <Button
-      className="flex-[5] gap-1.5 px-1.5"
+      className="shrink-0 grow gap-1.5 px-2"
       variant="outline"
       icon={Check}
       label={saveLabel}
@@ -74,7 +74,7 @@ export function ParcelControls({
       />
       <View className="flex-row gap-2">
         <Button
-          className="flex-[6] gap-1.5 px-1.5"
+          className="flex-auto gap-1.5 px-2"
           variant="outline"
           icon={Footprints}
           label={t('measure.walk.title')}

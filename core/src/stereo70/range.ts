@@ -1,6 +1,6 @@
 import type {LatLon, LatLonBounds, Stereo70Point} from './types';
 
-const ROMANIA_BOUNDS: LatLonBounds = {
+export const ROMANIA_BOUNDS: LatLonBounds = {
   west: 20.2,
   south: 43.6,
   east: 29.8,

@@ -1,10 +1,10 @@
 import type {CapturedVertex} from '@hotar/core';
-import {FlashList} from '@shopify/flash-list';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '@/components/EmptyState';
 import {BottomSheet} from '@/components/modals/BottomSheet';
+import {VirtualList} from '@/components/VirtualList';
 
 import {SnappingSwitch} from './SnappingSwitch';
 import {VertexRow} from './VertexRow';
@@ -31,7 +31,7 @@ export function VertexListSheet({
       {...sheetProps}
       title={t('measure.list.title')}
       isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={vertices}
         extraData={vertices}
         contentContainerStyle={CONTENT_STYLE}

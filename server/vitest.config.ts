@@ -5,6 +5,7 @@ export default defineConfig({
   resolve: {preserveSymlinks: true},
   test: {
     include: ['{src,test,dev}/**/*.test.ts'],
+    globalSetup: 'test/support/globalSetup.ts',
     server: {deps: {inline: ['@hotar/core']}},
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -9,7 +9,7 @@ import {hasReferenceData, resolveReferencePath} from './referenceData';
 
 export const BOUNDARY_FILE = 'boundaries/ro_admin_lau_polygon.topojson';
 
-export const APPROXIMATE_BOUNDARIES_TEMPLATE: Template = {
+const APPROXIMATE_BOUNDARIES_TEMPLATE: Template = {
   name: 'hotar_template_approximate_boundaries',
   async populate(pool) {
     await importBoundaries(pool, await createApproximateBoundaries(pool));

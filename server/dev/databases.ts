@@ -44,6 +44,11 @@ async function runAsAdmin<T>(
   }
 }
 
+/** Throws an OperatorError when PostgreSQL is unreachable or lacks PostGIS. */
+export function checkDatabaseServer(): Promise<void> {
+  return runAsAdmin(async () => {});
+}
+
 function calculateTemplateHash({version = ''}: Template): string {
   const hash = createHash('sha256').update(version);
   for (const fileName of readdirSync(MIGRATIONS_DIRECTORY).sort()) {

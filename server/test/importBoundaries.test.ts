@@ -101,6 +101,11 @@ describe('parseBoundaryFile', () => {
       createBoundaryFile({countyMn: 'XX'}),
       'geometries.0.properties.countyMn',
     ],
+    [
+      'a position without a number',
+      createBoundaryFile({}, [[NaN, 45]]),
+      'arcs.0',
+    ],
   ])('refuses %s', (_description, content, expectedMessage) => {
     expect(() => parseBoundaryFile(content)).toThrow(expectedMessage);
   });

@@ -1,11 +1,15 @@
-import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import type {Item} from '../src/items/schemas';
 import {
+  createBaseItem,
+  describeItems,
+  EARLIER_TIME,
+  FUTURE_TIME,
+  LATER_TIME,
+} from './support/conflicts';
+import {
   createEdit,
-  createItem,
-  createItemWrite,
   createRectangle,
   pullPage,
   pushWrite,
@@ -14,41 +18,13 @@ import {
 import {useTestApp} from './support/testApp';
 import {createUser, type TestUser} from './support/users';
 
-const BASE_TIME = '2026-05-01T10:00:00.000Z';
-const EARLIER_TIME = '2026-05-01T11:00:00.000Z';
-const LATER_TIME = '2026-05-01T12:00:00.000Z';
-const FUTURE_TIME = '2999-01-01T00:00:00.000Z';
-
 const app = useTestApp();
 let user: TestUser;
-/** The public version that both phones hold. */
 let base: Item;
-
-/** Summarizes the server's items as `name (visibility)`, with conflict copies marked. */
-async function describeItems(): Promise<string[]> {
-  const {items} = await pullPage(user);
-  return items
-    .map(
-      item =>
-        `${item.conflictOfId === base.id ? 'copy of ' : ''}${item.name} (${item.visibility})`,
-    )
-    .sort();
-}
-
-function deleteBase(query: object = {}) {
-  return user.api
-    .delete(`/items/${base.id}`)
-    .query({baseWriteId: base.writeId, ...query})
-    .expect(200);
-}
 
 beforeEach(async () => {
   user = await createUser(app);
-  base = await createItem(user, {
-    name: 'Base',
-    visibility: 'public',
-    updatedAt: BASE_TIME,
-  });
+  base = await createBaseItem(user);
 });
 
 describe('two edits of one version', () => {
@@ -70,7 +46,7 @@ describe('two edits of one version', () => {
         );
       }
 
-      expect(await describeItems()).toEqual([
+      expect(await describeItems(user, base)).toEqual([
         'Later (public)',
         'copy of Earlier (private)',
       ]);
@@ -103,7 +79,7 @@ describe('two edits of one version', () => {
       createEdit(base, {name: 'Renamed', updatedAt: LATER_TIME}),
     );
 
-    expect(await describeItems()).toEqual([
+    expect(await describeItems(user, base)).toEqual([
       'Renamed (private)',
       'copy of Base (private)',
     ]);
@@ -130,7 +106,7 @@ describe('two edits of one version', () => {
 
     await pushWrite(user, createEdit(publicEdit, {name: 'Latest'}));
 
-    expect(await describeItems()).toEqual([
+    expect(await describeItems(user, base)).toEqual([
       'Latest (private)',
       'copy of Earlier (private)',
     ]);
@@ -155,7 +131,7 @@ describe('two edits of one version', () => {
     await updateItem(user, base, {name: 'Same', updatedAt: EARLIER_TIME});
     await updateItem(user, base, {name: 'Same', updatedAt: LATER_TIME});
 
-    expect(await describeItems()).toEqual(['Same (public)']);
+    expect(await describeItems(user, base)).toEqual(['Same (public)']);
   });
 });
 
@@ -196,7 +172,7 @@ describe('clocks and retries', () => {
     const result = await pushWrite(user, futureEdit);
 
     expect(result.status).toBe('superseded');
-    expect(await describeItems()).toEqual(['Second phone (public)']);
+    expect(await describeItems(user, base)).toEqual(['Second phone (public)']);
   });
 
   it('sees no conflict with the phone’s own unacknowledged write', async () => {
@@ -207,7 +183,7 @@ describe('clocks and retries', () => {
       unacknowledgedWriteIds: [unacknowledged.writeId],
     });
 
-    expect(await describeItems()).toEqual(['Second (public)']);
+    expect(await describeItems(user, base)).toEqual(['Second (public)']);
   });
 
   it('ignores a delayed write that arrives after its successor', async () => {
@@ -222,108 +198,6 @@ describe('clocks and retries', () => {
 
     await pushWrite(user, delayedEdit);
 
-    expect(await describeItems()).toEqual(['Second (public)']);
-  });
-});
-
-describe('DELETE /items/:id', () => {
-  it('erases the content and leaves a tombstone', async () => {
-    await deleteBase({deletedAt: EARLIER_TIME});
-
-    expect(await pullPage(user)).toMatchObject({
-      items: [],
-      deletions: [{id: base.id, deletedAt: EARLIER_TIME}],
-    });
-  });
-
-  it('deletes the current version when the query is empty', async () => {
-    await updateItem(user, base, {name: 'Renamed'});
-
-    await user.api.delete(`/items/${base.id}`).expect(200);
-
-    expect(await describeItems()).toEqual([]);
-  });
-
-  it('succeeds for an item that is already deleted', async () => {
-    await deleteBase();
-
-    expect((await deleteBase()).body).toEqual({id: base.id, status: 'applied'});
-  });
-
-  it('sees no conflict with the phone’s own unacknowledged write', async () => {
-    const unacknowledged = await updateItem(user, base, {name: 'Renamed'});
-
-    await deleteBase({
-      deletedAt: EARLIER_TIME,
-      unacknowledgedWriteIds: [randomUUID(), unacknowledged.writeId],
-    });
-
-    expect(await describeItems()).toEqual([]);
-  });
-
-  it('copies an earlier edit that it had not seen', async () => {
-    await updateItem(user, base, {name: 'Edit', updatedAt: EARLIER_TIME});
-
-    await deleteBase({deletedAt: LATER_TIME});
-
-    expect(await describeItems()).toEqual(['copy of Edit (private)']);
-  });
-
-  it('yields to a later edit that it had not seen, which becomes private', async () => {
-    await updateItem(user, base, {name: 'Edit', updatedAt: LATER_TIME});
-
-    const {body} = await deleteBase({deletedAt: EARLIER_TIME});
-
-    expect(body).toMatchObject({status: 'superseded', item: {name: 'Edit'}});
-    expect(await describeItems()).toEqual(['Edit (private)']);
-  });
-
-  it('stays in force against an earlier edit that arrives afterwards, which is copied', async () => {
-    await deleteBase({deletedAt: LATER_TIME});
-
-    const result = await pushWrite(
-      user,
-      createEdit(base, {name: 'Edit', updatedAt: EARLIER_TIME}),
-    );
-
-    expect(result).toEqual({id: base.id, status: 'superseded'});
-    expect(await describeItems()).toEqual(['copy of Edit (private)']);
-  });
-
-  it('is undone by a later edit, which comes back private', async () => {
-    await deleteBase({deletedAt: EARLIER_TIME});
-
-    const result = await pushWrite(
-      user,
-      createEdit(base, {name: 'Edit', updatedAt: LATER_TIME}),
-    );
-
-    expect(result).toMatchObject({status: 'applied', isRestored: true});
-    expect(await pullPage(user)).toMatchObject({
-      items: [{id: base.id, visibility: 'private'}],
-      deletions: [],
-    });
-  });
-
-  it('does not delete a restored item when it is retried', async () => {
-    const writeId = randomUUID();
-    await deleteBase({writeId, deletedAt: EARLIER_TIME});
-    await updateItem(user, base, {name: 'Edit', updatedAt: LATER_TIME});
-
-    await deleteBase({writeId, deletedAt: FUTURE_TIME});
-
-    expect(await describeItems()).toEqual(['Edit (private)']);
-  });
-
-  it('prevents a creation that is still in flight', async () => {
-    const creation = createItemWrite({name: 'Delayed'});
-    await user.api
-      .delete(`/items/${creation.id}`)
-      .query({unacknowledgedWriteIds: creation.writeId})
-      .expect(404);
-
-    await pushWrite(user, creation);
-
-    expect(await describeItems()).toEqual(['Base (public)']);
+    expect(await describeItems(user, base)).toEqual(['Second (public)']);
   });
 });

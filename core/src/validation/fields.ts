@@ -4,7 +4,7 @@ import {isValidCnp, normalizeCnp} from './cnp';
 import {LIMITS} from './limits';
 
 /** Trimmed text of at most `maxLength` characters. PostgreSQL cannot store NUL. */
-export function createTextSchema(maxLength: number) {
+function createTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
@@ -13,7 +13,7 @@ export function createTextSchema(maxLength: number) {
 }
 
 /** Accepts Romanian and international numbers with the usual separators. */
-export function isValidPhone(text: string): boolean {
+function isValidPhone(text: string): boolean {
   return /^\+?\d{9,15}$/.test(text.replace(/[ ().\-/]/g, ''));
 }
 
@@ -23,10 +23,6 @@ export const emailSchema = z
   .toLowerCase()
   .max(LIMITS.emailLength, {error: 'invalid_email', abort: true})
   .regex(z.regexes.email, 'invalid_email');
-
-export function isValidEmail(text: string): boolean {
-  return emailSchema.safeParse(text).success;
-}
 
 export const newPasswordSchema = z
   .string()

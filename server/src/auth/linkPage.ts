@@ -23,13 +23,13 @@ function renderActions(
   language: Language,
   token: string,
 ): Html {
-  const {openApp, confirmHere} = LINK_PAGE_TEXTS[language];
+  const {openApp, confirmInApp, confirmHere} = LINK_PAGE_TEXTS[language];
   const query = new URLSearchParams({token}).toString();
   switch (pageName) {
     case 'signIn':
       return html`<a href="hotar://sign-in?${query}">${openApp}</a>`;
     case 'confirm':
-      return html`<a href="hotar://confirm-email?${query}">${openApp}</a>
+      return html`<a href="hotar://confirm-email?${query}">${confirmInApp}</a>
         <form method="post">
           <input type="hidden" name="token" value="${token}" />
           <button>${confirmHere}</button>

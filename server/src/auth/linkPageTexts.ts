@@ -2,6 +2,7 @@ import type {Language} from '@hotar/core';
 
 const ENGLISH_TEXTS = {
   openApp: 'Open Hotar',
+  confirmInApp: 'Confirm in Hotar',
   confirmHere: 'Confirm without the app',
   pages: {
     signIn: {
@@ -9,7 +10,7 @@ const ENGLISH_TEXTS = {
       text: 'Tap the button to finish signing in. If nothing happens, open the e-mail on the phone that has Hotar.',
     },
     confirm: {
-      title: 'Confirm your e-mail address',
+      title: 'Confirm your address',
       text: 'Confirm only if you entered this address in Hotar yourself.',
     },
     confirmed: {
@@ -29,6 +30,7 @@ export const LINK_PAGE_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
   en: ENGLISH_TEXTS,
   ro: {
     openApp: 'Deschide Hotar',
+    confirmInApp: 'Confirmă în Hotar',
     confirmHere: 'Confirmă fără aplicație',
     pages: {
       signIn: {
@@ -36,7 +38,7 @@ export const LINK_PAGE_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
         text: 'Apasă butonul ca să intri în cont. Dacă nu se întâmplă nimic, deschide e-mailul pe telefonul pe care ai Hotar.',
       },
       confirm: {
-        title: 'Confirmă adresa de e-mail',
+        title: 'Confirmă adresa',
         text: 'Confirmă doar dacă tu ai introdus această adresă în Hotar.',
       },
       confirmed: {

@@ -27,9 +27,22 @@ const unitSchema = z.object({
   }),
 });
 
+/** Checks in place: a schema for each position would copy millions of them. */
+function isArc(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.every(
+      position =>
+        Number.isFinite(position?.[0]) && Number.isFinite(position?.[1]),
+    )
+  );
+}
+
 const topologySchema = z.object({
   type: z.literal('Topology'),
-  arcs: z.array(z.unknown()),
+  arcs: z.array(
+    z.custom(isArc, 'expected a list of [number, number] positions'),
+  ),
   objects: z.object({
     ro_admin_lau_polygon: z.object({geometries: z.array(unitSchema).min(1)}),
   }),

@@ -3,4 +3,10 @@ import compression from 'compression';
 /** On coordinates, level 3 takes about half the CPU time of the default, 6, for 4% more bytes. */
 const GZIP_LEVEL = 3;
 
-export const compressResponse = compression({level: GZIP_LEVEL});
+/** A smaller body fits the first TCP flight, so compressing it saves no round trip. */
+const MIN_COMPRESSED_BYTES = 8 * 1024;
+
+export const compressResponse = compression({
+  level: GZIP_LEVEL,
+  threshold: MIN_COMPRESSED_BYTES,
+});

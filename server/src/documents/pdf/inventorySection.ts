@@ -1,4 +1,5 @@
 import {PALETTE} from '../../mail/palette';
+import {TABLE_FONT_PATH} from '../fonts';
 import type {Inventory} from '../inventory';
 import {
   applyTextStyle,
@@ -15,16 +16,12 @@ import {
 const HEADER_HEIGHT = 17;
 const ROW_HEIGHT = 14;
 const CELL_PADDING = 6;
-const HEADER_STYLE = {fontSize: 7.5, isBold: true};
-const ROW_STYLE = {fontSize: 8};
-// Tabular figures align the digits of a column, and shaping is twice as fast
-// without contextual alternates. PDFKit's types lack this object form.
-const FONT_FEATURES: object = {tnum: true, calt: false};
-const CELL_OPTIONS = {
-  lineBreak: false,
-  baseline: 'middle',
-  features: FONT_FEATURES,
-} as PDFKit.Mixins.TextOptions;
+const CELL_OPTIONS = {lineBreak: false, baseline: 'middle'} as const;
+
+const applyHeaderStyle = (pdf: Pdf) =>
+  applyTextStyle(pdf, {fontSize: 7.5, isBold: true});
+const applyRowStyle = (pdf: Pdf) =>
+  applyTextStyle(pdf, {fontSize: 8.5}).font(TABLE_FONT_PATH);
 
 export function calculateInventoryHeight({rows}: Inventory): number {
   return HEADING_HEIGHT + HEADER_HEIGHT + rows.length * ROW_HEIGHT;
@@ -38,8 +35,8 @@ function calculateRightEdges(pdf: Pdf, {header, rows}: Inventory): number[] {
       cell.length > longest.length ? cell : longest,
     );
     return Math.max(
-      applyTextStyle(pdf, HEADER_STYLE).widthOfString(label),
-      applyTextStyle(pdf, ROW_STYLE).widthOfString(longestCell, CELL_OPTIONS),
+      applyHeaderStyle(pdf).widthOfString(label),
+      applyRowStyle(pdf).widthOfString(longestCell),
     );
   });
   const spareWidth =
@@ -59,31 +56,20 @@ export function writeInventorySection(
 ): void {
   const rightEdges = calculateRightEdges(pdf, inventory);
 
-  const widthsByPattern = new Map<string, number>();
-
-  /** All digits have one width, so few distinct cells need measuring. */
-  function measureCell(cell: string): number {
-    const pattern = cell.replace(/\d/g, '0');
-    const width =
-      widthsByPattern.get(pattern) ?? pdf.widthOfString(pattern, CELL_OPTIONS);
-    widthsByPattern.set(pattern, width);
-    return width;
-  }
-
   function writeRow(
     cells: string[],
     height: number,
-    style: typeof ROW_STYLE,
+    applyStyle: (pdf: Pdf) => Pdf,
     background: string,
   ) {
     const top = pdf.y;
     pdf.rect(MARGINS.left, top, CONTENT_WIDTH, height).fill(background);
-    applyTextStyle(pdf, style);
+    applyStyle(pdf);
     rightEdges.forEach((rightEdge, index) => {
       const cell = cells[index] ?? '';
       pdf.text(
         cell,
-        rightEdge - measureCell(cell),
+        rightEdge - pdf.widthOfString(cell),
         top + height / 2,
         CELL_OPTIONS,
       );
@@ -92,7 +78,12 @@ export function writeInventorySection(
   }
 
   const writeHeader = () =>
-    writeRow(inventory.header, HEADER_HEIGHT, HEADER_STYLE, PALETTE.brandTint);
+    writeRow(
+      inventory.header,
+      HEADER_HEIGHT,
+      applyHeaderStyle,
+      PALETTE.brandTint,
+    );
 
   reserveHeight(
     pdf,
@@ -108,7 +99,7 @@ export function writeInventorySection(
     writeRow(
       row,
       ROW_HEIGHT,
-      ROW_STYLE,
+      applyRowStyle,
       index % 2 ? PALETTE.background : PALETTE.white,
     );
   });

@@ -77,7 +77,7 @@ export const about = {
     },
     design: {
       title: 'Typeface and icons',
-      text: 'Inter, SIL Open Font License 1.1. Lucide, ISC License.',
+      text: 'Inter and Roboto, SIL Open Font License 1.1. Lucide, ISC License.',
     },
   },
 };

@@ -80,7 +80,7 @@ export const about = {
     },
     design: {
       title: 'Font și pictograme',
-      text: 'Inter, SIL Open Font License 1.1. Lucide, licența ISC.',
+      text: 'Inter și Roboto, SIL Open Font License 1.1. Lucide, licența ISC.',
     },
   },
 };

@@ -50,7 +50,7 @@ const layerZones = LAYERS.flatMap((layer, layerIndex) =>
     target: `./src/${layer}`,
     from: `./src/${upperLayer}`,
     // The route parameter types are a leaf that every layer may import.
-    except: upperLayer === 'navigation' ? ['./routeParams.ts', './params'] : [],
+    except: upperLayer === 'navigation' ? ['./routeParams.ts'] : [],
   })),
 );
 

@@ -4,7 +4,7 @@ import {useCallback, useState, useSyncExternalStore} from 'react';
 import {v4 as createUuid} from 'uuid';
 
 import {draftStoreAtom} from '@/atoms/drafts';
-import type {DraftParams} from '@/navigation/params/measure';
+import type {DraftParams} from '@/navigation/routeParams';
 import {createDraft, type Draft} from '@/sync/draft';
 
 import {useAccount} from './useAccount';

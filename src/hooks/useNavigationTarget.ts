@@ -1,7 +1,7 @@
 import {createGeoPoint, type LabelledPoint} from '@hotar/core';
 import {useMemo} from 'react';
 
-import type {DirectionsTarget} from '@/navigation/params/find';
+import type {DirectionsTarget} from '@/navigation/routeParams';
 
 import {useCoordinateLists} from './useCoordinateLists';
 import {useItem} from './useItem';

@@ -12,25 +12,11 @@ import {AccountPrompts} from '@/components/account/AccountPrompts';
 import {CityListPrefetcher} from '@/components/CityListPrefetcher';
 import {colors} from '@/constants/theme';
 
-import type {RouteParams} from './routeParams';
-import {accountScreens} from './screens/account';
-import {communityScreens} from './screens/community';
-import {findScreens} from './screens/find';
-import {itemsScreens} from './screens/items';
-import {mapScreens} from './screens/map';
-import {measureScreens} from './screens/measure';
+import type {RouteName, RouteParams} from './routeParams';
+import {SCREENS} from './screenTable';
 import {useIncomingLinks} from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator<RouteParams>();
-
-const SCREENS = [
-  ...mapScreens,
-  ...measureScreens,
-  ...itemsScreens,
-  ...findScreens,
-  ...communityScreens,
-  ...accountScreens,
-];
 
 const THEME: Theme = {
   ...DefaultTheme,
@@ -50,12 +36,11 @@ export function Navigation() {
       <Stack.Navigator
         initialRouteName={hasSeenIntro ? 'Map' : 'Intro'}
         screenOptions={{headerShown: false}}>
-        {SCREENS.map(({name, component, options}) => (
+        {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen
             key={name}
-            name={name}
+            name={name as RouteName}
             component={component as ComponentType}
-            options={options}
           />
         ))}
       </Stack.Navigator>

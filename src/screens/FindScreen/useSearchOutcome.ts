@@ -5,7 +5,7 @@ import {getReasonCode} from '@/api/reasonCode';
 import type {FindQuery} from '@/atoms/find';
 import {useItems} from '@/hooks/useItems';
 import {usePublicParcelLookup} from '@/hooks/usePublicParcelLookup';
-import type {DirectionsTarget} from '@/navigation/params/find';
+import type {DirectionsTarget} from '@/navigation/routeParams';
 
 interface SwappedReading {
   query: FindQuery;

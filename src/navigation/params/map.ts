@@ -1,4 +1,0 @@
-export type MapParams = {
-  Intro: undefined;
-  Map: undefined;
-};

@@ -6,7 +6,7 @@ export const about = {
     title: 'Cum funcționează',
     measure: {
       title: 'Măsoară la fața locului',
-      text: 'Ocolește terenul într-un singur sens. La fiecare colț, stai pe loc sub cer liber și apasă Măsoară cu GPS. Dacă semnalul e slab, alege Pune pe hartă și atinge colțul. Fiecare colț trebuie să fie la cel mult 20 m de tine.',
+      text: 'Înconjoară terenul într-un singur sens. La fiecare colț, stai pe loc sub cerul liber și apasă Măsoară cu GPS. Dacă semnalul e slab, alege Pune pe hartă și atinge colțul. Fiecare colț trebuie să fie la cel mult 20 m de tine.',
     },
     accuracy: {
       title: 'Rezultatul este orientativ',
@@ -41,7 +41,7 @@ export const about = {
     },
     visibility: {
       title: 'Ce văd ceilalți',
-      text: 'Nimic, până când trimiți o măsurătoare sau faci o parcelă publică. La o parcelă publică se văd ID-ul, numele, folosința, conturul și suprafața. Nu se văd niciodată proprietarii, notițele sau contul tău.',
+      text: 'Nimic, până când trimiți o măsurătoare sau faci o parcelă publică. La o parcelă publică se văd ID-ul, denumirea, folosința, conturul și suprafața. Nu se văd niciodată proprietarii, notițele sau contul tău.',
     },
     request: {
       title: 'Cererile către primărie',
@@ -79,7 +79,7 @@ export const about = {
       text: '© Google și furnizorii săi de imagini.',
     },
     design: {
-      title: 'Font și pictograme',
+      title: 'Fonturi și pictograme',
       text: 'Inter și Roboto, SIL Open Font License 1.1. Lucide, licența ISC.',
     },
   },

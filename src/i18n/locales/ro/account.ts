@@ -94,7 +94,7 @@ export const account = {
     setPassword: 'Alege o parolă',
     changePassword: 'Schimbă parola',
     moderation: 'Moderare',
-    moderationHint: 'Sesizări, experți și adresele primăriilor',
+    moderationHint: 'Raportări, experți și adresele primăriilor',
     anonymousItems_one: 'O măsurătoare fără cont',
     anonymousItems_few: '{{count, integer}} măsurători fără cont',
     anonymousItems_other: '{{count, integer}} de măsurători fără cont',

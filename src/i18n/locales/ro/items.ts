@@ -1,7 +1,7 @@
 export const items = {
   kind: {parcel: 'Parcelă', point: 'Punct'},
   visibility: {private: 'Privată', public: 'Publică', hidden: 'Ascunsă'},
-  conflictCopy: 'Copie din conflict',
+  conflictCopy: 'Altă versiune',
   field: {
     ownerNames: 'Proprietari',
     blockNumber: 'Tarla',
@@ -50,7 +50,7 @@ export const items = {
     syncFilterTitle: 'Arată după starea sincronizării',
     noMatches: 'Nicio măsurătoare nu se potrivește',
     clearFilter: 'Arată-le pe toate',
-    submitted: 'Trimis la primărie',
+    submitted: 'Trimisă la primărie',
     submissionQueued: 'Cerere în așteptare',
     mailFailed: 'E-mail netrimis',
   },
@@ -96,7 +96,7 @@ export const items = {
     copyId: 'Copiază ID-ul',
     idCopied: 'ID-ul a fost copiat',
     conflictCopy:
-      'Măsurătoarea a fost modificată de pe două telefoane în același timp, așa că am păstrat ambele variante. Șterge-o pe cea de care nu ai nevoie.',
+      'Măsurătoarea a fost modificată de pe două telefoane în același timp, așa că am păstrat ambele versiuni. Șterge-o pe cea de care nu ai nevoie.',
   },
   deed: {
     withinTitle: 'Se potrivește cu actul',

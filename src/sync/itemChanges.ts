@@ -1,4 +1,4 @@
-import type {ItemContent} from './item';
+import {getItemContent, type ItemContent} from './item';
 
 type FieldName = keyof ItemContent;
 
@@ -38,6 +38,14 @@ export function hasOverlappingChanges(
       currentValue !== serializeField(changes, name)
     );
   });
+}
+
+/** Equal for two versions that differ only in their visibility or city. */
+export function serializeMailedContent(item: ItemContent): string {
+  return getFieldNames(getItemContent(item))
+    .filter(name => name !== 'visibility')
+    .map(name => serializeField(item, name))
+    .join();
 }
 
 function getFieldNames(changes: Partial<ItemContent>): FieldName[] {

@@ -115,7 +115,12 @@ it('waits until the item has synced', async () => {
 it('names the reviewed version of an item that has changed since', async () => {
   const {item, items, outbox, postEntry} = createFixture();
   outbox.enqueue(item, SHARE);
-  items.set(item.id, {...item, writeId: 'later', syncState: 'synced'});
+  items.set(item.id, {
+    ...item,
+    name: 'Renamed',
+    writeId: 'later',
+    syncState: 'synced',
+  });
 
   await outbox.flush();
 

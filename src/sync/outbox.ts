@@ -10,6 +10,7 @@ import type {Delivery} from '@/generated';
 
 import type {DeliveryLog} from './deliveryLog';
 import type {Item} from './item';
+import {serializeMailedContent} from './itemChanges';
 import type {ItemStore} from './itemStore';
 import {ObservableValue} from './observable';
 import type {OutboxEntry, OutboxRequest} from './outboxEntry';
@@ -59,6 +60,7 @@ export class Outbox {
       id: generateUuid(),
       itemId: item.id,
       writeId: item.writeId,
+      reviewedContent: serializeMailedContent(item),
       cityName: item.cityName,
       countyCode: item.countyCode,
       request,
@@ -96,7 +98,7 @@ export class Outbox {
       if (!item) {
         this.remove(id);
       } else if (item.syncState === 'synced' && !entry.failureCode) {
-        await this.send(entry);
+        await this.send(rebaseEntry(entry, item));
       }
     }
   }
@@ -134,6 +136,16 @@ export class Outbox {
     this.options.encryptedStorage.write(STORAGE_KEY, entries);
     this.entries.set(entries);
   }
+}
+
+/**
+ * Names the current version of `item` when it still has the reviewed content, so
+ * that publishing it or picking its city does not void the request.
+ */
+function rebaseEntry(entry: OutboxEntry, item: Item): OutboxEntry {
+  return serializeMailedContent(item) === entry.reviewedContent
+    ? {...entry, writeId: item.writeId}
+    : entry;
 }
 
 /** Whether the server rejected the request itself, and has therefore sent nothing. */

@@ -26,6 +26,8 @@ export interface OutboxEntry {
   itemId: string;
   /** The item version that the user reviewed. */
   writeId: string;
+  /** That version's `serializeMailedContent`. */
+  reviewedContent: string;
   cityName: string | null;
   countyCode: string | null;
   request: OutboxRequest;

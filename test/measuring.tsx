@@ -1,5 +1,6 @@
 import {convertToLatLon, type Stereo70Point} from '@hotar/core';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import type {AxiosAdapter} from 'axios';
 
 import {A} from '../core/test/fixtures';
 import {createFakeServices} from '../dev/fakes';
@@ -27,9 +28,11 @@ export async function runAction(action: () => void) {
 export async function startFieldSession({
   state = {} as Partial<DeviceState>,
   items = [],
+  httpAdapter = undefined as AxiosAdapter | undefined,
 } = {}) {
   const {services, device} = createFakeServices({
     state: {position: convertToLatLon(A), ...state},
+    httpAdapter,
   });
   await renderApp(services, {items});
 

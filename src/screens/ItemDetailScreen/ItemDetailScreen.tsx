@@ -4,8 +4,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {FocusedStatusBar} from '@/components/FocusedStatusBar';
 import {MissingItem} from '@/components/MissingItem';
-import {PublishInvitation} from '@/components/modals/PublishInvitation';
+import {PublishSheet} from '@/components/modals/PublishSheet';
 import {VirtualList} from '@/components/VirtualList';
+import {useDisclosure} from '@/hooks/useDisclosure';
 import {useItem} from '@/hooks/useItem';
 import type {ScreenProps} from '@/navigation/routeParams';
 
@@ -24,6 +25,8 @@ export function ItemDetailScreen({route}: ScreenProps<'ItemDetail'>) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const item = useItem(route.params.itemId);
+  // Held here, because the item is missing between a sign-in and its move into the account.
+  const invitation = useDisclosure(route.params.showPublishInvitation);
 
   if (!item) {
     return <MissingItem title={t('items.detail.title')} />;
@@ -46,7 +49,11 @@ export function ItemDetailScreen({route}: ScreenProps<'ItemDetail'>) {
       <View className="border-t border-gray-20 px-5 py-3">
         <MainAction item={item} />
       </View>
-      {route.params.showPublishInvitation && <PublishInvitation item={item} />}
+      <PublishSheet
+        item={item}
+        isOpen={invitation.isOpen}
+        onClose={invitation.close}
+      />
     </View>
   );
 }

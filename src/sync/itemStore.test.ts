@@ -1,4 +1,4 @@
-import {calculateLatLonBounds, ROMANIA_BOUNDS} from '@hotar/core';
+import {calculateLatLonBounds, LIMITS, ROMANIA_BOUNDS} from '@hotar/core';
 import fc from 'fast-check';
 
 import {createMemoryStorage} from '../../dev/fakes';
@@ -237,4 +237,40 @@ describe('the indexes', () => {
       expect(items.countPending()).toBe(expectedCount);
     },
   );
+});
+
+describe('an account at the item limit', () => {
+  function openFullStore() {
+    const {backend, items, records, receiveItem} = openStore();
+    const item = items.create(createNewPoint());
+    records.runBatch(() => {
+      for (let count = 1; count < LIMITS.itemsPerAccount; count++) {
+        const vertices = createVertices([
+          {x70: PARCEL_ORIGIN.x70 + count * 5, y70: PARCEL_ORIGIN.y70},
+        ]);
+        receiveItem({...item, id: `item-${count}`, vertices});
+      }
+    });
+    return {items: openStore(backend).items, item};
+  }
+
+  it('refuses a new item', () => {
+    const {items} = openFullStore();
+
+    expect(() => items.create(createNewPoint())).toThrow('item_limit_reached');
+  });
+
+  it('saves an edit', () => {
+    const {items, item} = openFullStore();
+
+    expect(items.update(item, {name: 'Renamed'}).name).toBe('Renamed');
+  });
+
+  it('saves a new item after a deletion', () => {
+    const {items} = openFullStore();
+
+    items.delete('item-1');
+
+    expect(items.create(createNewPoint()).syncState).toBe('local');
+  });
 });

@@ -1,7 +1,7 @@
-import type {LatLonBounds} from '@hotar/core';
+import {LIMITS, type LatLonBounds} from '@hotar/core';
 import {v4 as generateUuid} from 'uuid';
 
-import type {ReasonCode} from '@/api/reasonCode';
+import {ReasonError, type ReasonCode} from '@/api/reasonCode';
 import {createEmitter} from '@/services/emitter';
 
 import {
@@ -80,6 +80,12 @@ export class ItemStore {
 
   /** With the `id` of a stored item, saves a new version of that item. */
   create({id = generateUuid(), ...content}: NewItem): LocalItem {
+    if (
+      !this.get(id) &&
+      this.records.hasItemCountReached(LIMITS.itemsPerAccount)
+    ) {
+      throw new ReasonError('item_limit_reached');
+    }
     return this.save(buildItem(id, getItemContent(content)));
   }
 

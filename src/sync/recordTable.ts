@@ -14,6 +14,7 @@ import type {JsonStorage} from './storage';
 
 const RECORD_KEY_PREFIX = 'item/';
 const LATEST_PARCEL_KEY = 'index/latest-parcel';
+const ITEM_COUNT_KEY = 'index/item-count';
 
 /**
  * The item records of one account, each parsed on first use.
@@ -29,6 +30,7 @@ export class RecordTable {
   private readonly spatialIndex: SpatialIndex;
   private isFullyCached = false;
   private isLatestParcelDeleted = false;
+  private itemCountChange = 0;
   private batchDepth = 0;
   private hasUnreportedChange = false;
 
@@ -66,6 +68,14 @@ export class RecordTable {
   /** The number of saved items that the server does not have yet. */
   countPendingItems(): number {
     return this.listPending().filter(({item}) => item).length;
+  }
+
+  /** The stored count can drift after an interrupted write, so a positive answer is verified. */
+  hasItemCountReached(limit: number): boolean {
+    return (
+      this.readItemCount() >= limit &&
+      this.listAll().filter(({item}) => item).length >= limit
+    );
   }
 
   listInBounds(bounds: LatLonBounds, limit: number): ItemRecord[] {
@@ -125,6 +135,7 @@ export class RecordTable {
     previousItem: Item | null | undefined,
   ): void {
     this.cache.set(id, record);
+    this.itemCountChange += (record?.item ? 1 : 0) - (previousItem ? 1 : 0);
     runBestEffort(() => this.updateIndexesAfterWrite(id, record, previousItem));
     this.hasUnreportedChange = true;
     this.completeBatch();
@@ -176,6 +187,18 @@ export class RecordTable {
     }
   }
 
+  private readItemCount(): number {
+    return this.storage.read<number>(ITEM_COUNT_KEY) ?? 0;
+  }
+
+  private storeItemCount(): void {
+    this.storage.write(
+      ITEM_COUNT_KEY,
+      this.readItemCount() + this.itemCountChange,
+    );
+    this.itemCountChange = 0;
+  }
+
   private completeBatch(): void {
     if (this.batchDepth > 0 || !this.hasUnreportedChange) {
       return;
@@ -183,6 +206,9 @@ export class RecordTable {
     if (this.isLatestParcelDeleted) {
       this.isLatestParcelDeleted = false;
       runBestEffort(() => this.rebuildLatestParcel());
+    }
+    if (this.itemCountChange !== 0) {
+      runBestEffort(() => this.storeItemCount());
     }
     this.hasUnreportedChange = false;
     this.changes.emit();
@@ -194,7 +220,7 @@ function runBestEffort(updateIndex: () => void): void {
   try {
     updateIndex();
   } catch {
-    // Readers skip stale entries, and the latest parcel is only a hint for the map.
+    // Readers skip stale entries, and the latest parcel and the item count are only hints.
   }
 }
 

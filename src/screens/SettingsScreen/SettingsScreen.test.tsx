@@ -38,6 +38,21 @@ test('signing out offline warns with the number of unsynced items', async () => 
   expect(screen.getByText(/^2 items are not synced yet/)).toBeOnTheScreen();
 });
 
+test('offering to move items on full storage shows the failure', async () => {
+  const {services, device} = createFakeServices();
+  const runtime = createRuntime(services);
+  runtime.account.get().items.create(createNewPoint());
+  await runtime.signIn(createCredentials());
+  runtime.resolveAnonymousItems({shouldMove: false});
+  await renderApp(services);
+  await press('button', 'Settings');
+  device.setState({isStorageFull: true});
+
+  await press('button', /^1 measurement without an account/);
+
+  expect(screen.getByText(/could not store this/)).toBeOnTheScreen();
+});
+
 test('crash reports are off until the user consents', async () => {
   const device = await openSettings();
   expect(device.log.isCrashReportingEnabled).toBe(false);

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {accountAtom, runtimeAtom} from '@/atoms/runtime';
 import {ListRow} from '@/components/ListRow';
+import {useGuardedAction} from '@/hooks/useGuardedAction';
 import {useRuntime} from '@/hooks/useRuntime';
 
 /** While signed in, the count changes only by a move, which reopens the account. */
@@ -16,6 +17,7 @@ const anonymousItemCountAtom = atom(get => {
 export function AnonymousItemsRow() {
   const {t} = useTranslation();
   const runtime = useRuntime();
+  const runGuarded = useGuardedAction();
   const count = useAtomValue(anonymousItemCountAtom);
 
   return count === 0 ? null : (
@@ -23,7 +25,7 @@ export function AnonymousItemsRow() {
       icon={FolderInput}
       title={t('account.settings.anonymousItems', {count})}
       subtitle={t('account.settings.anonymousItemsHint')}
-      onPress={() => runtime.offerAnonymousItems()}
+      onPress={() => runGuarded(() => runtime.offerAnonymousItems())}
     />
   );
 }

@@ -44,9 +44,10 @@ export function useDeliveryHistory(itemId?: string): DeliveryRecord[] {
     enabled: isSignedIn && isOnline && isScreenActive,
     refetchInterval: isServerSending && POLL_INTERVAL_MS,
     async queryFn({signal}) {
+      const completeRefresh = deliveryLog.startRefresh(itemId);
       const {data} = await listDeliveries({client: api, query: {itemId}});
       if (!signal.aborted) {
-        deliveryLog.merge(data.deliveries);
+        completeRefresh(data.deliveries);
       }
       return data.deliveries;
     },

@@ -17,11 +17,25 @@ export class DeliveryLog {
     );
   }
 
-  /** Adds `updates`, replacing the deliveries that have the same IDs. */
-  merge(updates: readonly Delivery[]): void {
+  /**
+   * Call before requesting the server's list for `itemId`, or for all items, and
+   * pass that list to the returned function. It drops the deliveries that the
+   * server has erased, and keeps those accepted since this call.
+   */
+  startRefresh(itemId?: string): (listed: readonly Delivery[]) => void {
+    const knownIds = this.deliveries
+      .get()
+      .filter(delivery => itemId === undefined || delivery.itemId === itemId)
+      .map(({id}) => id);
+    return listed => this.merge(listed, new Set(knownIds));
+  }
+
+  /** Adds `updates` in place of `replacedIds` and of the deliveries that have the same IDs. */
+  merge(updates: readonly Delivery[], replacedIds?: ReadonlySet<string>): void {
     const previous = this.deliveries.get();
+    const kept = previous.filter(({id}) => !replacedIds?.has(id));
     const byId = new Map(
-      [...previous, ...updates].map(delivery => [delivery.id, delivery]),
+      [...kept, ...updates].map(delivery => [delivery.id, delivery]),
     );
     const merged = [...byId.values()]
       .sort(compareByCreationDescending)

@@ -42,7 +42,7 @@ CREATE TABLE delivery_messages (
   seq bigint GENERATED ALWAYS AS IDENTITY,
   delivery_id uuid NOT NULL REFERENCES deliveries ON DELETE CASCADE,
   kind text NOT NULL CHECK (kind IN ('share', 'office', 'applicant_copy', 'pdf')),
-  -- Except for a share, the address is read anew and stored at every attempt.
+  -- For an office or a PDF, the address is read anew and stored at every attempt.
   recipient text,
   -- 'sending' is committed before the SMTP transfer starts.
   status text NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'sending', 'sent', 'failed')),

@@ -1,5 +1,6 @@
 import {beforeEach, describe, expect, test} from 'vitest';
 
+import {sendMessage} from '../src/deliveries/sendMessage';
 import type {Item} from '../src/items/schemas';
 import {createItem, updateItem} from './support/items';
 import {
@@ -89,6 +90,19 @@ test('a queued PDF goes to the corrected address of the account', async () => {
   expect(getOnlyMessage(app.sink.listMessages()).to).toEqual([
     'corrected@hotar.example',
   ]);
+});
+
+test("a queued applicant's copy is not sent to an address that was replaced", async () => {
+  await postSubmission(user, item).expect(200);
+  const {rows} = await app.pool.query('SELECT id FROM delivery_messages');
+  await sendMessage(app.context, rows[0].id);
+  await app.pool.query(
+    `UPDATE users SET email = 'corrected@hotar.example', email_confirmed_at = NULL`,
+  );
+
+  await runQueuedJobs();
+
+  expect(getOnlyMessage(app.sink.listMessages()).to).toEqual([OFFICE_EMAIL]);
 });
 
 test('deleting an item erases its shares and their unsent mail', async () => {

@@ -101,6 +101,13 @@ export async function sendMessage(context: Context, id: string): Promise<void> {
     // Still 'queued' only if the account was deleted during an earlier attempt.
     return markMessageFailed(pool, id, 'queued', 'cancelled');
   }
+  if (
+    message.kind === 'applicant_copy' &&
+    message.recipient !== message.userEmail
+  ) {
+    // The user has replaced the address, which may have been someone else's.
+    return markMessageFailed(pool, id, 'queued', 'cancelled');
+  }
   const recipient = await resolveRecipient(context, message);
   if (!recipient) {
     return markMessageFailed(pool, id, 'queued', 'no_office_address');

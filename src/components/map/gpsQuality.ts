@@ -1,6 +1,6 @@
 import {MAX_FIX_ACCURACY_M} from '@hotar/core';
 
-export const GOOD_ACCURACY_M = 5;
+const GOOD_ACCURACY_M = 5;
 
 export type GpsQuality = 'good' | 'fair' | 'poor';
 

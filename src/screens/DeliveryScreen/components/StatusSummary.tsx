@@ -12,7 +12,7 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {useItem} from '@/hooks/useItem';
 import {useSession} from '@/hooks/useSession';
 import {useSyncStatus} from '@/hooks/useSyncStatus';
-import {formatDateTime} from '@/i18n/formatDate';
+import {formatDateTime} from '@/i18n/formatDateTime';
 import {formatDeliveryTitle} from '@/i18n/formatDeliveryTitle';
 import {translateReasonCode} from '@/i18n/translateReasonCode';
 import {useLanguage} from '@/i18n/useLanguage';

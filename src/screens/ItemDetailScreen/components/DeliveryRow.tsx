@@ -10,7 +10,7 @@ import {DeliveryStatusBadge} from '@/components/delivery/DeliveryStatusBadge';
 import {ListRow} from '@/components/ListRow';
 import {useDeliveryRecovery} from '@/hooks/useDeliveryRecovery';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
-import {formatDateTime} from '@/i18n/formatDate';
+import {formatDateTime} from '@/i18n/formatDateTime';
 import {formatDeliveryTitle} from '@/i18n/formatDeliveryTitle';
 import {translateReasonCode} from '@/i18n/translateReasonCode';
 import {useLanguage} from '@/i18n/useLanguage';

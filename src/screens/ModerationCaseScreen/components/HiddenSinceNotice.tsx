@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Notice} from '@/components/Notice';
 import type {ModerationCase} from '@/generated';
-import {formatDateTime} from '@/i18n/formatDate';
+import {formatDateTime} from '@/i18n/formatDateTime';
 import {formatReportReasons} from '@/i18n/formatReportReasons';
 import {useLanguage} from '@/i18n/useLanguage';
 

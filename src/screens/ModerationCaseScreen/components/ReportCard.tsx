@@ -5,7 +5,7 @@ import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
 import type {Report} from '@/generated';
-import {formatDateTime} from '@/i18n/formatDate';
+import {formatDateTime} from '@/i18n/formatDateTime';
 import {useLanguage} from '@/i18n/useLanguage';
 
 interface ReportCardProps {

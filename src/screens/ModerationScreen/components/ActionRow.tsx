@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/AppText';
 import {ListRow} from '@/components/ListRow';
 import type {ModerationAction} from '@/generated';
-import {formatDateTime} from '@/i18n/formatDate';
+import {formatDateTime} from '@/i18n/formatDateTime';
 import {useLanguage} from '@/i18n/useLanguage';
 
 export function ActionRow({action}: {action: ModerationAction}) {

@@ -7,7 +7,7 @@ import {Badge} from '@/components/Badge';
 import {IconButton} from '@/components/IconButton';
 import {Touchable} from '@/components/Touchable';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
-import {formatDateTime} from '@/i18n/formatDate';
+import {formatDateTime} from '@/i18n/formatDateTime';
 import {useLanguage} from '@/i18n/useLanguage';
 import type {Draft} from '@/sync/draft';
 

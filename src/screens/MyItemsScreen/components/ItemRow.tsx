@@ -19,7 +19,7 @@ import {colors} from '@/constants/theme';
 import type {DeliveryStatus} from '@/generated';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {formatCity} from '@/i18n/formatCity';
-import {formatDateTime} from '@/i18n/formatDate';
+import {formatDateTime} from '@/i18n/formatDateTime';
 import {useLanguage} from '@/i18n/useLanguage';
 import type {LocalItem} from '@/sync/item';
 

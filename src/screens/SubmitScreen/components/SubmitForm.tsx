@@ -12,7 +12,7 @@ import {Notice} from '@/components/Notice';
 import {OverlapNotice} from '@/components/OverlapNotice';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {useDisclosure} from '@/hooks/useDisclosure';
-import {formatDateTime} from '@/i18n/formatDate';
+import {formatDateTime} from '@/i18n/formatDateTime';
 import {useLanguage} from '@/i18n/useLanguage';
 import type {RouteParams} from '@/navigation/routeParams';
 import type {LocalItem} from '@/sync/item';

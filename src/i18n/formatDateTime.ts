@@ -6,7 +6,7 @@ import dayjs from 'dayjs';
 import {i18n} from './i18n';
 
 /** "11 Jan 2027" or "11 ian. 2027", in the phone's time zone. */
-export function formatDate(isoTime: string, language: Language): string {
+function formatDate(isoTime: string, language: Language): string {
   const text = dayjs(isoTime).locale(language).format('D MMM YYYY');
   return language === 'ro' ? text.toLowerCase() : text;
 }

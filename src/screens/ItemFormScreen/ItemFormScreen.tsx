@@ -21,15 +21,8 @@ export function ItemFormScreen({route}: ScreenProps<'ItemForm'>) {
   const draftHandle = useDraft('parcel', route.params);
   const {draft} = draftHandle;
   const {kind} = draft;
-  const {
-    control,
-    saveErrorCode,
-
-    isGeometryValid,
-    submit,
-    guard,
-    editGeometry,
-  } = useItemForm(draftHandle);
+  const {control, saveErrorCode, isGeometryValid, submit, guard, editGeometry} =
+    useItemForm(draftHandle);
 
   return (
     <ScreenFrame
@@ -44,7 +37,6 @@ export function ItemFormScreen({route}: ScreenProps<'ItemForm'>) {
               message={translateReasonCode(t, saveErrorCode)}
             />
           )}
-
           {!isGeometryValid && (
             <Notice
               tone="warning"

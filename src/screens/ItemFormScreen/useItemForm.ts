@@ -81,10 +81,10 @@ export function useItemForm({draft, updateDraft, discardDraft}: DraftHandle) {
   return {
     control,
     saveErrorCode,
-
     isGeometryValid:
       kind === 'parcel'
-        ? findPolygonError(draft.vertices) === null
+        ? findPolygonError(draft.vertices) === null &&
+          !draft.vertices.slice(1).some(vertex => vertex.isAfterGap)
         : draft.vertices.length === 1,
     submit: handleSubmit(saveItem),
     guard: {

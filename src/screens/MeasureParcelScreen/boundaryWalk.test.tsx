@@ -2,6 +2,7 @@ import {calculateArea, convertToLatLon} from '@hotar/core';
 import {screen} from '@testing-library/react-native';
 
 import {A, B, C, createPoint, D} from '../../../core/test/fixtures';
+import {createNewParcel, createVertices} from '../../../test/itemFixtures';
 import {
   getButton,
   pressButton,
@@ -98,6 +99,62 @@ it('shows the gap after a loss of signal', async () => {
   await advanceTime(1000);
 
   expect(screen.getByText(GAP_MESSAGE)).toBeOnTheScreen();
+});
+
+describe('gaps in a closed ring', () => {
+  async function walkWithGaps(...gapEnds) {
+    const {setState, walkTo} = await startWalk();
+    await walkTo(B);
+    for (const point of gapEnds) {
+      await setState({isForeground: false});
+      await walkTo(point);
+      await setState({isForeground: true});
+      await advanceTime(1000);
+    }
+    await pressButton('Finish');
+  }
+
+  it('disable Save until they are confirmed', async () => {
+    await walkWithGaps(C);
+    expect(getButton('Save')).toBeDisabled();
+
+    await pressButton('It is straight there');
+
+    expect(getButton('Save')).toBeEnabled();
+  });
+
+  it('are confirmed one at a time', async () => {
+    await walkWithGaps(C, D);
+
+    await pressButton('It is straight there');
+
+    expect(screen.getByText(/between corners 3 and 4/)).toBeOnTheScreen();
+    expect(getButton('Save')).toBeDisabled();
+  });
+});
+
+it('does not let the form save an edited parcel with an unconfirmed gap', async () => {
+  const {setState, standAt} = await startFieldSession({
+    items: [createNewParcel({vertices: createVertices([B, C, D])})],
+  });
+  await pressButton('My items');
+  await pressButton(/Orchard/);
+  await pressButton('Edit, copy or delete');
+  await pressButton('Edit');
+  await pressButton('Edit corners');
+  await pressButton('Walk the boundary');
+  await pressButton('Start walking');
+  await setState({isForeground: false});
+  await standAt(createPoint(-10, 25));
+  await advanceTime(30_000);
+  await setState({isForeground: true});
+  await advanceTime(1000);
+  await pressButton('Finish');
+
+  await pressButton('Close');
+  await pressButton(/^Keep.* changes/);
+
+  expect(getButton('Save changes')).toBeDisabled();
 });
 
 it('keeps the screen awake until the walk is finished', async () => {

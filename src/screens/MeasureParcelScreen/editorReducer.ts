@@ -28,7 +28,7 @@ export type EditorAction =
   | {type: 'move'; index: number; vertex: CapturedVertex}
   | {type: 'delete'; index: number}
   | {type: 'reorder'; vertices: Vertices}
-  | {type: 'acceptGaps'}
+  | {type: 'acceptGap'; edgeIndex: number}
   | {type: 'addTrackSample'; sample: CapturedVertex; isAfterGap: boolean}
   | {type: 'startTrack'}
   | {type: 'finishTrack'}
@@ -182,10 +182,12 @@ export function reduceEditor(
     .with({type: 'reorder'}, reorder =>
       commitEdit(state, carryGapMarks(vertices, reorder.vertices)),
     )
-    .with({type: 'acceptGaps'}, () =>
+    .with({type: 'acceptGap'}, ({edgeIndex}) =>
       commitEdit(
         state,
-        vertices.map(({isAfterGap, ...vertex}) => vertex),
+        vertices.map((vertex, index) =>
+          index === edgeIndex + 1 ? {...vertex, isAfterGap: false} : vertex,
+        ),
       ),
     )
     .with({type: 'addTrackSample'}, ({sample, isAfterGap}) =>

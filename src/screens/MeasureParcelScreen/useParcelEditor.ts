@@ -141,6 +141,7 @@ export function useParcelEditor({draft, updateDraft}: DraftHandle) {
     publicParcels: snapping.publicParcels,
     /** Vertices cannot be selected or edited while a recording or a walk adds to them. */
     isCapturing: recording.state !== null || isWalking,
+    canSave: analysis.error === null && analysis.gapEdgeIndexes.length === 0,
     canUndo: state.undoStack.length > 0 && recording.state === null,
     canRedo: state.redoStack.length > 0 && recording.state === null,
     digitizeVertex,
@@ -180,7 +181,8 @@ export function useParcelEditor({draft, updateDraft}: DraftHandle) {
       applyAction({type: 'delete', index}, {code: 'vertex_deleted', index}),
     setInsertionIndex: (index: number | null) =>
       applyAction({type: 'setInsertionIndex', index}),
-    acceptGaps: () => applyAction({type: 'acceptGaps'}),
+    acceptGap: (edgeIndex: number) =>
+      applyAction({type: 'acceptGap', edgeIndex}),
     fixOrder() {
       if (analysis.reorderedVertices) {
         applyAction(

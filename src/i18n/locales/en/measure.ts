@@ -120,6 +120,7 @@ export const measure = {
     finish: 'Finish',
     noArea: 'The area appears once the outline encloses land.',
     gap: 'Nothing was recorded between corners {{from}} and {{to}}. The dashed line is a guess.',
+    gapBlocksSaving: 'To save, add any missing corners, then confirm the line.',
     acceptGap: 'It is straight there',
   },
   leave: {

@@ -123,6 +123,8 @@ export const measure = {
     finish: 'Încheie',
     noArea: 'Suprafața apare când conturul cuprinde teren.',
     gap: 'Între colțurile {{from}} și {{to}} nu s-a înregistrat nimic. Linia punctată e doar presupusă.',
+    gapBlocksSaving:
+      'Ca să salvezi, adaugă colțurile care lipsesc, apoi confirmă linia.',
     acceptGap: 'Acolo hotarul e drept',
   },
   leave: {

@@ -34,7 +34,6 @@ export function DragHandle({point, onDrag, onDrop, onCancel}: DragHandleProps) {
 
   // Offsets count from the touch, since `translationX` and `translationY` omit the activation distance.
   const pan = Gesture.Pan()
-
     .minDistance(MIN_DRAG_DISTANCE_DP)
     .onBegin(event => touchOrigin.set({x: event.absoluteX, y: event.absoluteY}))
     .onUpdate(event => {

@@ -54,7 +54,7 @@ export function ParcelControls({
       variant="outline"
       icon={Check}
       label={saveLabel}
-      isDisabled={editor.analysis.error !== null}
+      isDisabled={!editor.canSave}
       onPress={onSave}
     />
   );

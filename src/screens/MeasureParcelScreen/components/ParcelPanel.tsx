@@ -7,6 +7,7 @@ import {useCanMeasure} from '@/hooks/useCanMeasure';
 
 import type {ParcelEditor} from '../useParcelEditor';
 import {EditBar} from './EditBar';
+import {GapNotice} from './GapNotice';
 import {RingStatus} from './RingStatus';
 
 interface ParcelPanelProps {
@@ -23,7 +24,6 @@ export function ParcelPanel({
   const {t} = useTranslation();
   const canMeasure = useCanMeasure();
   const {vertices, selectedIndex, insertionIndex, isCapturing} = editor;
-  const [gapEdgeIndex] = editor.analysis.gapEdgeIndexes;
   const captureActivity = editor.isDigitizing ? 'digitizing' : 'idle';
 
   return (
@@ -55,20 +55,7 @@ export function ParcelPanel({
           editor.walk.status === 'walking' ? 'walking' : captureActivity
         }
       />
-      {gapEdgeIndex !== undefined && (
-        <Notice
-          tone="warning"
-          message={t('measure.walk.gap', {
-            from: gapEdgeIndex + 1,
-            to: gapEdgeIndex + 2,
-          })}
-          action={
-            isCapturing
-              ? undefined
-              : {label: t('measure.walk.acceptGap'), onPress: editor.acceptGaps}
-          }
-        />
-      )}
+      <GapNotice editor={editor} />
       {(canMeasure || vertices.length > 0) && <RingStatus editor={editor} />}
     </>
   );

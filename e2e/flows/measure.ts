@@ -55,6 +55,8 @@ export function getPagePoint(page: Page, position: LatLon) {
 }
 
 export async function tapMap(page: Page, position: LatLon) {
+  // Unlike a locator's click, the mouse does not wait until the map is uncovered.
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
   const {x, y} = await getPagePoint(page, position);
   await page.mouse.click(x, y);
 }

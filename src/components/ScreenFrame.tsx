@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {FocusedDoubleTapGuard} from './FocusedDoubleTapGuard';
 import {FocusedStatusBar} from './FocusedStatusBar';
 import {ScreenHeader} from './ScreenHeader';
 
@@ -51,6 +52,7 @@ export function ScreenFrame({
           </View>
         ) : null}
       </KeyboardAvoidingView>
+      <FocusedDoubleTapGuard />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import {useLocationWatch} from '@/hooks/useLocationWatch';
 import type {MapCameraController} from '@/hooks/useMapCamera';
 import {useServices} from '@/services';
 
+import {FocusedDoubleTapGuard} from '../FocusedDoubleTapGuard';
 import {FocusedStatusBar} from '../FocusedStatusBar';
 import {OfflinePill} from './OfflinePill';
 import {PositionLayer} from './PositionLayer';
@@ -22,6 +23,8 @@ interface MapFrameProps {
   topBar: ReactNode;
   /** Pills under the top bar, after the offline pill. */
   pills?: ReactNode;
+  /** A temporary message, which replaces all pills so that it covers less of the map. */
+  banner?: ReactNode;
   /** Floating buttons beside the recentre button. */
   sideButtons?: ReactNode;
   /** Views over the map, in the map's own screen coordinates. */
@@ -42,6 +45,7 @@ export function MapFrame({
   camera,
   topBar,
   pills,
+  banner,
   sideButtons,
   overlay,
   panel,
@@ -110,8 +114,12 @@ export function MapFrame({
           <View
             pointerEvents="box-none"
             className="items-center gap-2 px-4 pt-2">
-            <OfflinePill />
-            {pills}
+            {banner ?? (
+              <>
+                <OfflinePill />
+                {pills}
+              </>
+            )}
           </View>
           <View
             pointerEvents="box-none"
@@ -140,6 +148,7 @@ export function MapFrame({
           ) : null}
         </View>
       </KeyboardAvoidingView>
+      <FocusedDoubleTapGuard />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '../AppText';
+import {DoubleTapGuard} from '../DoubleTapGuard';
 import {IconButton} from '../IconButton';
 import {mergeClasses} from '../mergeClasses';
 import {SheetEntrance} from './SheetEntrance';
@@ -111,6 +112,7 @@ export function BottomSheet({
           </View>
         </SheetEntrance>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

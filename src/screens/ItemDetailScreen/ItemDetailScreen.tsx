@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {FocusedDoubleTapGuard} from '@/components/FocusedDoubleTapGuard';
 import {FocusedStatusBar} from '@/components/FocusedStatusBar';
 import {MissingItem} from '@/components/MissingItem';
 import {PublishSheet} from '@/components/modals/PublishSheet';
@@ -54,6 +55,7 @@ export function ItemDetailScreen({route}: ScreenProps<'ItemDetail'>) {
         isOpen={invitation.isOpen}
         onClose={invitation.close}
       />
+      <FocusedDoubleTapGuard />
     </View>
   );
 }

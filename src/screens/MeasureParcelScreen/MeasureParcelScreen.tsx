@@ -56,13 +56,8 @@ export function MeasureParcelScreen({route}: ScreenProps<'MeasureParcel'>) {
             />
           </MeasureTopBar>
         }
-        pills={
-          feedback ? (
-            <FeedbackBanner feedback={feedback} />
-          ) : (
-            editor.isDigitizing && <DigitizeHint />
-          )
-        }
+        pills={editor.isDigitizing && <DigitizeHint />}
+        banner={feedback && <FeedbackBanner feedback={feedback} />}
         sideButtons={
           <>
             {editor.canRedo && (

@@ -68,13 +68,8 @@ export function MeasurePointScreen({route}: ScreenProps<'MeasurePoint'>) {
       <MapFrame
         camera={camera}
         topBar={<MeasureTopBar />}
-        pills={
-          feedback ? (
-            <FeedbackBanner feedback={feedback} />
-          ) : (
-            isDigitizing && <DigitizeHint />
-          )
-        }
+        pills={isDigitizing && <DigitizeHint />}
+        banner={feedback && <FeedbackBanner feedback={feedback} />}
         onMapPress={
           canMeasure && !recording.state ? editor.handleMapPress : undefined
         }

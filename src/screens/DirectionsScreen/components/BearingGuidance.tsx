@@ -6,11 +6,12 @@ import {
   type Guidance,
 } from '@hotar/core';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {DevicePosition} from '@/atoms/location';
 import {AppText} from '@/components/AppText';
 import {mergeClasses} from '@/components/mergeClasses';
+import {useScaledWindowHeight} from '@/hooks/useScaledWindowHeight';
 import {useLanguage} from '@/i18n/useLanguage';
 
 import {useHeading} from '../useHeading';
@@ -39,10 +40,9 @@ export function BearingGuidance({
   const {t} = useTranslation();
   const language = useLanguage();
   const {source, trueHeadingDeg} = useHeading(position);
-  const {height, fontScale} = useWindowDimensions();
+  const scaledHeight = useScaledWindowHeight();
   const {distanceM, trueBearingDeg, northOffsetM, eastOffsetM} = guidance;
-  const isStacked =
-    phase === 'walking' && height / fontScale >= MIN_STACKED_HEIGHT;
+  const isStacked = phase === 'walking' && scaledHeight >= MIN_STACKED_HEIGHT;
   const hasArrived = phase === 'arrived';
 
   const distance = formatDistance(distanceM, language);

@@ -18,11 +18,16 @@ import {useLanguage} from '@/i18n/useLanguage';
 /** Longer figures take the title size, to leave room for the perimeter on a small phone. */
 const MAX_LARGE_AREA_LENGTH = 9;
 
+interface AreaSummaryProps {
+  vertices: readonly CapturedVertex[];
+  /** A single line, without the uncertainty. */
+  isCompact: boolean;
+}
+
 export const AreaSummary = memo(function AreaSummary({
   vertices,
-}: {
-  vertices: readonly CapturedVertex[];
-}) {
+  isCompact,
+}: AreaSummaryProps) {
   const {t} = useTranslation();
   const language = useLanguage();
   const areaM2 = calculateArea(vertices);
@@ -34,7 +39,20 @@ export const AreaSummary = memo(function AreaSummary({
       language,
     ),
   });
+  const vertexCount = t('common.cornerCount', {count: vertices.length});
 
+  if (isCompact) {
+    return (
+      <View
+        accessible
+        className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <AppText variant="title" maxFontSizeMultiplier={1} isNumeric>
+          {area}
+        </AppText>
+        <AppText variant="secondary">{`${perimeter} · ${vertexCount}`}</AppText>
+      </View>
+    );
+  }
   return (
     <View>
       <View className="flex-row justify-between gap-3">
@@ -65,9 +83,7 @@ export const AreaSummary = memo(function AreaSummary({
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <AppText variant="secondary">{`${formatHectares(areaM2, language)} · ${uncertainty}`}</AppText>
-        <AppText variant="secondary">
-          {t('common.cornerCount', {count: vertices.length})}
-        </AppText>
+        <AppText variant="secondary">{vertexCount}</AppText>
       </View>
     </View>
   );

@@ -1,10 +1,11 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Illustration} from '@/components/Illustration';
 import {Notice} from '@/components/Notice';
+import {useScaledWindowHeight} from '@/hooks/useScaledWindowHeight';
 import {useSession} from '@/hooks/useSession';
 
 /** In dp at the default text size. Lower windows keep their height for the form. */
@@ -14,8 +15,7 @@ const MIN_HEIGHT_FOR_PURPOSE = 620;
 export function SignInIntroduction() {
   const {t} = useTranslation();
   const {status} = useSession();
-  const {height, fontScale} = useWindowDimensions();
-  const scaledHeight = height / fontScale;
+  const scaledHeight = useScaledWindowHeight();
 
   if (status === 'expired') {
     return <Notice tone="warning" message={t('account.signIn.expired')} />;

@@ -74,6 +74,20 @@ test('a wrong password shows the error and keeps the address', async ({
   await expect(getField(page, 'E-mail')).toHaveValue(email);
 });
 
+test('a refused sign-in leads to sign-up with the same credentials', async ({
+  page,
+}) => {
+  const email = generateEmail();
+  await launchApp(page);
+  await openSignIn(page);
+  await submitSignIn(page, email);
+
+  await tapButton(page, 'Sign up with this address');
+  await tapButton(page, 'Create account');
+
+  await expect(getText(page, `Signed in as ${email}`)).toBeVisible();
+});
+
 test('signing up with a taken address says so', async ({page}) => {
   const {email} = await createAccount();
   await launchApp(page);

@@ -13,7 +13,7 @@ import {
   submitSignIn,
   submitSignUp,
 } from '../flows/account';
-import {measurePoint} from '../flows/measure';
+import {measureParcel, measurePoint} from '../flows/measure';
 import {captureState} from '../support/capture';
 import {
   getField,
@@ -50,6 +50,39 @@ test('sign-in link', async ({page}) => {
   await captureState(page, 'sign-in-link-failed');
 });
 
+test('sign-in refused', async ({page}) => {
+  await launchApp(page);
+  await openSignIn(page);
+  await submitSignIn(page, generateEmail());
+  await getText(page, 'Sign up with this address').scrollIntoViewIfNeeded();
+  await captureState(page, 'sign-in-refused');
+});
+
+for (const [kind, path, message] of [
+  ['sign-in', '/auth/magic/redeem', 'Signing you in…'],
+  ['confirm-email', '/auth/confirm', 'Confirming your address…'],
+] as const) {
+  test(`${kind} link while it loads`, async ({page}) => {
+    await launchApp(page);
+    await page.route(`**${path}`, () => {});
+    await openLink(page, `hotar://${kind}?token=${'a'.repeat(43)}`);
+    await getText(page, message).waitFor();
+    await captureState(page, `${kind}-link-loading`);
+  });
+}
+
+test('a parcel that was not moved into the account', async ({page}) => {
+  await launchApp(page);
+  await measureParcel(page, {name: 'Orchard'});
+  await tapButton(page, 'Keep private');
+  await tapButton(page, 'Submit to town hall');
+  await submitSignUp(page);
+  await tapButton(page, 'Close');
+  await getText(page, 'This is not in your account').waitFor();
+  await page.clock.runFor(10_000);
+  await captureState(page, 'item-not-moved');
+});
+
 test('links while signed in', async ({page}) => {
   const {account} = await startSignedIn(page);
   await openLink(page, 'hotar://sign-in?token=a');
@@ -84,6 +117,9 @@ test('settings with an account', async ({page}) => {
   await captureState(page, 'settings');
   await tapButton(page, /^E-mail/);
   await captureState(page, 'settings-email');
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Display name/);
+  await captureState(page, 'settings-display-name');
   await tapButton(page, 'Back');
   await tapButton(page, 'Change password');
   await captureState(page, 'settings-password');

@@ -1,3 +1,6 @@
+import {createNewParcel, createRectangle, PARCEL_ORIGIN} from '../../test/itemFixtures';
+import {startSignedIn} from '../flows/account';
+import {getOffsetPosition, measurePoint, recordParcel} from '../flows/measure';
 import {captureState} from '../support/capture';
 import {getText, installApp, launchApp, setDeviceState, tapButton} from '../support/phone';
 import {test} from '../support/test';
@@ -20,6 +23,23 @@ test('map with a position', async ({page}) => {
   await captureState(page, 'map-offline');
   await tapButton(page, 'GPS ±12 m');
   await captureState(page, 'map-gps-sheet');
+});
+
+test('map with own parcels, a point and a draft', async ({page}) => {
+  const pastureOrigin = {...PARCEL_ORIGIN, x70: PARCEL_ORIGIN.x70 + 40};
+  await startSignedIn(page, {
+    items: [
+      createNewParcel({name: 'Lotul bunicii'}),
+      createNewParcel({name: 'Pășunea de la Valea Lungă, lângă pârâu', vertices: createRectangle(pastureOrigin)}),
+    ],
+  });
+  await measurePoint(page, {name: 'Fântâna', position: getOffsetPosition(-10, 60)});
+  await tapButton(page, 'Back');
+  await recordParcel(page, [getOffsetPosition(0, -15), getOffsetPosition(20, -15)]);
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Keep for later');
+  await getText(page, 'Continue measuring').waitFor();
+  await captureState(page, 'map-own-items');
 });
 
 const LOCATION_STATES = [

@@ -120,6 +120,8 @@ export function useSignInForm(completeSignIn: CompleteSignIn) {
       clearFailures();
       setLinkEmail(null);
     },
+    /** A new user often tries to sign in before having an account. */
+    shouldSuggestSignUp: errorCode === 'invalid_credentials' && user === null,
     errorCode: errorCode && !FIELD_BY_REASON_CODE[errorCode] ? errorCode : null,
     retry: isTransientError(error) ? retry : undefined,
   };

@@ -14,6 +14,8 @@ export const account = {
     signIn: 'Sign in',
     signUp: 'Sign up',
     createAccount: 'Create account',
+    firstTime: 'New to Hotar? You need an account first.',
+    switchToSignUp: 'Sign up with this address',
     requestLink: 'E-mail me a sign-in link',
     linkHint: 'Forgot your password?',
     linkHintSignUp: 'Prefer not to have a password?',

@@ -134,5 +134,8 @@ export const items = {
     title: 'This is no longer here',
     message: 'It was deleted, or it is not in this account.',
     action: 'Back to the map',
+    unmovedTitle: 'This is not in your account',
+    unmovedMessage:
+      'What you measured without an account is still on this phone. Move it into your account to open and send it.',
   },
 };

@@ -14,6 +14,8 @@ export const account = {
     signIn: 'Intră în cont',
     signUp: 'Cont nou',
     createAccount: 'Creează contul',
+    firstTime: 'Prima dată în Hotar? Ai nevoie întâi de un cont.',
+    switchToSignUp: 'Fă un cont cu această adresă',
     requestLink: 'Trimite-mi un link pe e-mail',
     linkHint: 'Ai uitat parola?',
     linkHintSignUp: 'Nu vrei să ții minte o parolă?',

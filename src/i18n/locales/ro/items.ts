@@ -137,5 +137,8 @@ export const items = {
     title: 'Nu mai este aici',
     message: 'S-a șters sau nu se află în acest cont.',
     action: 'Înapoi la hartă',
+    unmovedTitle: 'Nu este în contul tău',
+    unmovedMessage:
+      'Măsurătorile făcute fără cont au rămas pe acest telefon. Mută-le în cont ca să le poți deschide și trimite.',
   },
 };

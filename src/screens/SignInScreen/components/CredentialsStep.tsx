@@ -6,6 +6,7 @@ import {EmailField} from '@/components/account/EmailField';
 import {PasswordField} from '@/components/account/PasswordField';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
 import {ReasonNotice} from '@/components/ReasonNotice';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {SegmentedControl} from '@/components/SegmentedControl';
@@ -69,6 +70,15 @@ export function CredentialsStep({form}: {form: SignInForm}) {
         label={t('account.password')}
         onSubmitEditing={form.submit}
       />
+      {form.shouldSuggestSignUp && (
+        <Notice
+          message={t('account.signIn.firstTime')}
+          action={{
+            label: t('account.signIn.switchToSignUp'),
+            onPress: () => form.changeMode('signUp'),
+          }}
+        />
+      )}
       <View className="gap-2">
         <AppText variant="secondary" className="text-center">
           {t(

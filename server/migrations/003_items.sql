@@ -39,7 +39,9 @@ CREATE TABLE item_deletions (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   revision bigint NOT NULL,
-  deleted_at timestamptz NOT NULL
+  deleted_at timestamptz NOT NULL,
+  -- Passed on when a late edit restores or copies the item.
+  hidden_reason text
 );
 CREATE INDEX ON item_deletions (owner_id, revision);
 

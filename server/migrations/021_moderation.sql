@@ -21,6 +21,18 @@ CREATE TABLE hidden_parcels (
   hidden_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- A conflict copy or a restored version of a hidden parcel is inserted as hidden.
+CREATE FUNCTION list_inserted_hidden_parcel() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO hidden_parcels (item_id, report_reasons)
+  VALUES (NEW.id, coalesce((SELECT report_reasons FROM hidden_parcels WHERE item_id = NEW.conflict_of_id), '{}'));
+  RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER list_inserted_hidden_parcel AFTER INSERT ON items
+  FOR EACH ROW WHEN (NEW.hidden) EXECUTE FUNCTION list_inserted_hidden_parcel();
+
 -- The audit log. It has no foreign keys, so it outlives its subjects.
 CREATE TABLE moderation_actions (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -35,4 +47,5 @@ CREATE TABLE moderation_actions (
 
 -- Down Migration
 
+DROP FUNCTION list_inserted_hidden_parcel CASCADE;
 DROP TABLE moderation_actions, hidden_parcels, reports;

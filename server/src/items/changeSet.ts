@@ -115,6 +115,7 @@ export class ChangeSet {
       ownerId: this.ownerId,
       revision: 0,
       deletedAt,
+      hiddenReason: this.states.get(itemId)?.item?.hiddenReason ?? null,
     };
     this.states.set(itemId, {deletion});
     this.newDeletions.push(deletion);

@@ -71,8 +71,6 @@ function createConflictCopy(loser: StoredItem): StoredItem {
     contentWriteId: writeId,
     conflictOfId: loser.id,
     visibility: 'private',
-    hidden: false,
-    hiddenReason: null,
   };
 }
 

@@ -73,6 +73,7 @@ function applyWrite(
     };
   }
 
+  const hiddenReason = (state.item ?? state.deletion)?.hiddenReason ?? null;
   const incoming: StoredItem = {
     ...content,
     ...chooseCity(write, cityMatch, state.item),
@@ -80,8 +81,8 @@ function applyWrite(
     revision: 0,
     contentWriteId: writeId,
     conflictOfId: null,
-    hidden: state.item?.hidden ?? false,
-    hiddenReason: state.item?.hiddenReason ?? null,
+    hidden: hiddenReason !== null,
+    hiddenReason,
     updatedAt: clampTimestamp(write.updatedAt, now),
   };
   const ancestorWriteIds = [baseWriteId, ...unacknowledgedWriteIds].filter(

@@ -11,6 +11,7 @@ export interface StoredItem extends Item {
 
 export interface StoredDeletion extends ItemDeletion {
   ownerId: string;
+  hiddenReason: Item['hiddenReason'];
 }
 
 // The driver returns bigint as text, and a revision is exact as a double.
@@ -57,7 +58,8 @@ export async function findStoredDeletions(
   itemIds: string[],
 ): Promise<StoredDeletion[]> {
   const {rows} = await database.query<StoredDeletion>(
-    `SELECT ${DELETION_COLUMNS}, owner_id AS "ownerId" FROM item_deletions WHERE id = ANY($1)`,
+    `SELECT ${DELETION_COLUMNS}, owner_id AS "ownerId", hidden_reason AS "hiddenReason"
+     FROM item_deletions WHERE id = ANY($1)`,
     [itemIds],
   );
   return rows;
@@ -114,7 +116,7 @@ export async function listChangeSizes(
   return rows;
 }
 
-/** Stores all `items` in one statement and removes their tombstones. It never writes `hidden`. */
+/** Stores all `items` in one statement and removes their tombstones. It writes `hidden` to new rows only. */
 export async function upsertItems(
   transaction: Transaction,
   items: StoredItem[],
@@ -123,16 +125,18 @@ export async function upsertItems(
   const {rowCount} = await transaction.query(
     `INSERT INTO items (id, owner_id, revision, write_id, content_write_id, conflict_of_id, kind, name, note,
        land_use, owner_names, block_number, plot_number, cadastral_number, deed_area_m2, vertices, geometry,
-       area_m2, perimeter_m, county_code, city_name, siruta, is_city_picked, visibility, updated_at)
+       area_m2, perimeter_m, county_code, city_name, siruta, is_city_picked, visibility, updated_at,
+       hidden, hidden_reason)
      SELECT id, "ownerId", revision, "writeId", "contentWriteId", "conflictOfId", kind, name, note,
        "landUse", "ownerNames", "blockNumber", "plotNumber", "cadastralNumber", "deedAreaM2", vertices,
        ST_GeomFromText(wkt, 4326), "areaM2", "perimeterM", "countyCode", "cityName", siruta, "isCityPicked",
-       visibility, "updatedAt"
+       visibility, "updatedAt", hidden, "hiddenReason"
      FROM jsonb_to_recordset($1) AS record (id uuid, "ownerId" uuid, revision bigint, "writeId" uuid,
        "contentWriteId" uuid, "conflictOfId" uuid, kind text, name text, note text, "landUse" text,
        "ownerNames" text, "blockNumber" text, "plotNumber" text, "cadastralNumber" text, "deedAreaM2" float8,
        vertices jsonb, wkt text, "areaM2" float8, "perimeterM" float8, "countyCode" text, "cityName" text,
-       siruta text, "isCityPicked" boolean, visibility text, "updatedAt" timestamptz)
+       siruta text, "isCityPicked" boolean, visibility text, "updatedAt" timestamptz, hidden boolean,
+       "hiddenReason" text)
      ON CONFLICT (id) DO UPDATE SET
        revision = excluded.revision, write_id = excluded.write_id, content_write_id = excluded.content_write_id,
        conflict_of_id = excluded.conflict_of_id, kind = excluded.kind, name = excluded.name, note = excluded.note,
@@ -160,8 +164,14 @@ export async function replaceItemWithDeletion(
 ): Promise<void> {
   await transaction.query('DELETE FROM items WHERE id = $1', [deletion.id]);
   await transaction.query(
-    'INSERT INTO item_deletions (id, owner_id, revision, deleted_at) VALUES ($1, $2, $3, $4)',
-    [deletion.id, deletion.ownerId, deletion.revision, deletion.deletedAt],
+    'INSERT INTO item_deletions (id, owner_id, revision, deleted_at, hidden_reason) VALUES ($1, $2, $3, $4, $5)',
+    [
+      deletion.id,
+      deletion.ownerId,
+      deletion.revision,
+      deletion.deletedAt,
+      deletion.hiddenReason,
+    ],
   );
 }
 

@@ -133,6 +133,18 @@ describe.concurrent('magic link', () => {
     await impostor.api.get('/account').expect(401);
   });
 
+  it('gives no moderator role to the owner of an address that a moderator mistyped', async () => {
+    const moderator = await createUser(app, {role: 'moderator'});
+    const email = generateEmail();
+    await moderator.api.put('/account/email').send({email}).expect(200);
+
+    const {body} = await redeemToken(await requestSignInToken(email)).expect(
+      200,
+    );
+
+    expect(body.user.role).toBe('user');
+  });
+
   it('keeps the password and sessions of a user who confirmed in the app', async () => {
     const user = await signUpUser(app);
     await user.api

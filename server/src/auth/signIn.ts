@@ -124,11 +124,11 @@ export function redeemMagicLink(
       'SELECT id, is_holder_verified AS "isHolderVerified" FROM users WHERE email = $1 FOR NO KEY UPDATE',
       [link.email],
     );
-    // The password and sessions may belong to someone who signed up with another person's address.
+    // The password, sessions and role may belong to someone who entered another person's address.
     if (!isHolderVerified) {
       await deleteUserSessions(transaction, id);
       await transaction.query(
-        `UPDATE users SET password_hash = NULL, is_holder_verified = true,
+        `UPDATE users SET password_hash = NULL, role = 'user', is_holder_verified = true,
            email_confirmed_at = coalesce(email_confirmed_at, now())
          WHERE id = $1`,
         [id],

@@ -31,6 +31,11 @@ CREATE TABLE deleted_account_tokens (
   expires_at timestamptz NOT NULL
 );
 
+-- Lets a phone without a valid session learn that its account was deleted.
+CREATE TABLE deleted_accounts (
+  user_id_hash bytea PRIMARY KEY
+);
+
 CREATE TABLE auth_links (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   purpose text NOT NULL CHECK (purpose IN ('sign_in', 'confirm_email')),
@@ -54,4 +59,4 @@ CREATE TABLE rate_limits (
 
 -- Down Migration
 
-DROP TABLE rate_limits, auth_links, deleted_account_tokens, sessions, users;
+DROP TABLE rate_limits, auth_links, deleted_accounts, deleted_account_tokens, sessions, users;

@@ -4,7 +4,7 @@ import {
   type ApiClient,
 } from '@/api/client';
 import type {ReasonCode} from '@/api/reasonCode';
-import {deleteAccount, logOut} from '@/generated';
+import {deleteAccount, getAccountDeletion, logOut} from '@/generated';
 import {i18n} from '@/i18n/i18n';
 
 import {openAccount, type Account, type RuntimeServices} from './account';
@@ -80,6 +80,12 @@ export class Runtime {
   }
 
   async signIn(credentials: Credentials): Promise<void> {
+    if (this.session.get().user?.id !== credentials.user.id) {
+      // Once closed, the unsynced items of a deleted account would be unreachable.
+      await this.checkAccountDeletion().catch(() => {
+        // The credentials can come from a single-use link, so the sign-in proceeds.
+      });
+    }
     const wasAnonymous = this.session.get().status === 'anonymous';
     if (this.prompt.get()?.type === 'accountDeleted') {
       this.resolveDeletedAccount({shouldKeepUnsynced: true});
@@ -130,6 +136,21 @@ export class Runtime {
     const {id} = this.account.get();
     await deleteAccount({client: this.api});
     this.eraseAccount(id);
+  }
+
+  /** An expired session has no token that could get `account_deleted`, so this asks by user ID. */
+  async checkAccountDeletion(): Promise<void> {
+    const session = this.session.get();
+    if (session.status !== 'expired') {
+      return;
+    }
+    const {data} = await getAccountDeletion({
+      client: this.api,
+      path: {id: session.user.id},
+    });
+    if (data.isDeleted && this.getSessionAccountId() === session.user.id) {
+      this.handleDeletedAccount();
+    }
   }
 
   resolveDeletedAccount({

@@ -216,3 +216,46 @@ describe('account deletion', () => {
     expect(phone.listNames()).toEqual([]);
   });
 });
+
+describe('a phone whose session has ended', () => {
+  async function endSession() {
+    const [phone, otherPhone] = await createPhonePair(server.apiUrl);
+    createItems(phone, 'Synced');
+    await phone.sync();
+    await logOut({client: phone.runtime.api});
+    createItems(phone, 'Unsynced');
+    await phone.sync();
+    return {phone, otherPhone};
+  }
+
+  it('keeps everything while the account exists', async () => {
+    const {phone} = await endSession();
+
+    await phone.runtime.checkAccountDeletion();
+
+    expect(phone.listNames()).toEqual(['Synced', 'Unsynced']);
+  });
+
+  it('learns that the account was deleted', async () => {
+    const {phone, otherPhone} = await endSession();
+    await otherPhone.runtime.deleteAccount();
+
+    await phone.runtime.checkAccountDeletion();
+
+    expect(phone.runtime.prompt.get()).toMatchObject({
+      type: 'accountDeleted',
+      unsyncedCount: 1,
+    });
+  });
+
+  it('offers the unsynced items of a deleted account to the next one', async () => {
+    const {phone, otherPhone} = await endSession();
+    await otherPhone.runtime.deleteAccount();
+
+    await phone.signUp();
+    phone.runtime.resolveAnonymousItems({shouldMove: true});
+    await phone.sync();
+
+    expect(await phone.fetchServerItems()).toMatchObject([{name: 'Unsynced'}]);
+  });
+});

@@ -18,6 +18,7 @@ import {
   recordDeletedAccountTokens,
   type SessionUser,
 } from './sessions';
+import {hashToken} from './tokens';
 import {getUser, type User} from './users';
 
 const UNIQUE_VIOLATION = '23505';
@@ -158,7 +159,23 @@ export async function confirmEmail(
 export function deleteAccount(pool: Pool, user: SessionUser): Promise<void> {
   return changeAccount(pool, user, async transaction => {
     await recordDeletedAccountTokens(transaction, user.id);
+    await transaction.query(
+      'INSERT INTO deleted_accounts (user_id_hash) VALUES ($1)',
+      [hashToken(user.id)],
+    );
     await deleteLinks(transaction, user.email);
     await transaction.query('DELETE FROM users WHERE id = $1', [user.id]);
   });
+}
+
+/** False for an unknown ID too, so that a database restored from a backup makes no phone erase its items. */
+export async function isAccountDeleted(
+  database: Queryable,
+  userId: string,
+): Promise<boolean> {
+  const {rowCount} = await database.query(
+    'SELECT FROM deleted_accounts WHERE user_id_hash = $1',
+    [hashToken(userId)],
+  );
+  return rowCount === 1;
 }

@@ -7,9 +7,11 @@ import {
 import {z} from 'zod';
 
 import {defineRoute} from '../http/route';
+import {idParamsSchema} from '../http/schemas';
 import {
   changeEmail,
   deleteAccount,
+  isAccountDeleted,
   resendConfirmation,
   setPassword,
   updateProfile,
@@ -83,5 +85,19 @@ export const accountRoutes = [
     path: '/account',
     access: 'user',
     handler: ({context, user}) => deleteAccount(context.pool, user),
+  }),
+
+  defineRoute({
+    operationId: 'getAccountDeletion',
+    summary:
+      'Tell a phone whose session has ended whether its account was deleted',
+    method: 'get',
+    path: '/deleted-accounts/:id',
+    access: 'public',
+    params: idParamsSchema,
+    response: z.object({isDeleted: z.boolean()}),
+    handler: async ({context, params}) => ({
+      isDeleted: await isAccountDeleted(context.pool, params.id),
+    }),
   }),
 ];

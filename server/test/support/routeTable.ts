@@ -90,6 +90,7 @@ export const ROUTE_TABLE: Record<string, RouteEntry> = {
   'POST /account/email/confirmation': ['users'],
   'PUT /account/password': ['users', () => ({body: {password: PASSWORD}})],
   'DELETE /account': ['users'],
+  'GET /deleted-accounts/{id}': ['everyone', ({owner}) => ({param: owner.id})],
 
   'GET /items': ['users', () => ({query: {cursor: '0'}})],
   // Anyone's push is answered with 200; only the owner's write is applied.

@@ -1,6 +1,7 @@
 import {useAtomValue} from 'jotai';
 
 import {accountPromptAtom} from '@/atoms/runtime';
+import {useAccountDeletionCheck} from '@/hooks/useAccountDeletionCheck';
 import {useCurrentRouteName} from '@/hooks/useCurrentRouteName';
 import {useSession} from '@/hooks/useSession';
 import {useUserRefresh} from '@/hooks/useUserRefresh';
@@ -19,6 +20,7 @@ export function AccountPrompts() {
   const {status, user} = useSession();
   const isIdle = IDLE_ROUTE_NAMES.includes(useCurrentRouteName() ?? '');
   useUserRefresh();
+  useAccountDeletionCheck();
 
   if (prompt?.type === 'accountDeleted') {
     return <AccountDeletedSheet unsyncedCount={prompt.unsyncedCount} />;

@@ -27,6 +27,8 @@ export const colors = {
     ownFill: 'rgba(255, 212, 0, 0.2)',
     casing: 'rgba(20, 23, 28, 0.6)',
     public: '#D5D8DE',
+    /** For the light grey map that is shown offline. */
+    publicOffline: '#5B616E',
     publicFill: 'rgba(255, 255, 255, 0.12)',
     selectedFill: 'rgba(255, 255, 255, 0.4)',
     overlapFill: 'rgba(255, 59, 78, 0.7)',

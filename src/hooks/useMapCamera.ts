@@ -12,7 +12,7 @@ import type {
 } from '@/services';
 
 const ROMANIA_CAMERA: MapCamera = {center: {lat: 45.9, lon: 25}, zoom: 5.6};
-const FIELD_ZOOM = 18;
+const FIELD_ZOOM = 18.5;
 /** While following, the map stays still until the position is this far from its centre. */
 const FOLLOW_TOLERANCE_DP = 90;
 /** Below this zoom, following also zooms in. */

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useLocationWatch} from '@/hooks/useLocationWatch';
 import type {MapCameraController} from '@/hooks/useMapCamera';
 import {useServices} from '@/services';
@@ -16,6 +17,7 @@ import {RecenterButton} from './RecenterButton';
 import {StatusBarScrim} from './StatusBarScrim';
 
 const TOP_BAR_HEIGHT = 56;
+const OFFLINE_PILL_HEIGHT = 38;
 
 interface MapFrameProps {
   camera: MapCameraController;
@@ -59,9 +61,11 @@ export function MapFrame({
   const {MapView} = useServices().map;
   const insets = useSafeAreaInsets();
   const [panelHeight, setPanelHeight] = useState(0);
+  const topPadding =
+    insets.top + TOP_BAR_HEIGHT + (useIsOnline() ? 0 : OFFLINE_PILL_HEIGHT);
   const padding = useMemo(
-    () => ({top: insets.top + TOP_BAR_HEIGHT, bottom: panelHeight}),
-    [insets.top, panelHeight],
+    () => ({top: topPadding, bottom: panelHeight}),
+    [topPadding, panelHeight],
   );
   useLocationWatch();
 

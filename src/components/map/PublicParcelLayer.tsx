@@ -1,6 +1,7 @@
 import {memo} from 'react';
 
 import type {PublicParcel} from '@/hooks/publicParcel';
+import {useIsOnline} from '@/hooks/useIsOnline';
 
 import {PublicParcelShape} from './PublicParcelShape';
 
@@ -16,11 +17,14 @@ export const PublicParcelLayer = memo(function PublicParcelLayer({
   selectedId,
   onPress,
 }: PublicParcelLayerProps) {
+  const isOnline = useIsOnline();
+
   return parcels.map(parcel => (
     <PublicParcelShape
       key={parcel.id}
       parcel={parcel}
       isSelected={parcel.id === selectedId}
+      isOnline={isOnline}
       onPress={onPress}
     />
   ));

@@ -9,6 +9,7 @@ import {Z_INDEX} from './zIndex';
 interface PublicParcelShapeProps {
   parcel: PublicParcel;
   isSelected: boolean;
+  isOnline: boolean;
   onPress?: (parcel: PublicParcel) => void;
 }
 
@@ -24,14 +25,17 @@ function getZIndex({areaM2}: PublicParcel): number {
 export const PublicParcelShape = memo(function PublicParcelShape({
   parcel,
   isSelected,
+  isOnline,
   onPress,
 }: PublicParcelShapeProps) {
   const {Polygon} = useServices().map;
+  const color = isOnline ? colors.map.public : colors.map.publicOffline;
+  const selectedColor = isOnline ? colors.white : colors.gray[90];
 
   return (
     <Polygon
       points={parcel.vertices}
-      strokeColor={isSelected ? colors.white : colors.map.public}
+      strokeColor={isSelected ? selectedColor : color}
       strokeWidth={isSelected ? 3.5 : 1.5}
       fillColor={isSelected ? colors.map.selectedFill : colors.map.publicFill}
       zIndex={getZIndex(parcel)}

@@ -7,6 +7,7 @@ import {
 import {useMemo} from 'react';
 
 import {colors} from '@/constants/theme';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useDevicePosition} from '@/hooks/useLocation';
 import {useServices} from '@/services';
 
@@ -29,6 +30,7 @@ export function DeviceRangeCircle({
 }: DeviceRangeCircleProps) {
   const {Circle} = useServices().map;
   const position = useDevicePosition();
+  const isOnline = useIsOnline();
   const centroid = useMemo(
     () =>
       vertices && vertices.length > 1 ? calculateCentroid(vertices) : null,
@@ -45,6 +47,16 @@ export function DeviceRangeCircle({
   });
   return (
     <>
+      {/* White alone is lost on the grey map that is shown offline. */}
+      {!isOnline && (
+        <Circle
+          center={position}
+          radiusM={MAX_DEVICE_DISTANCE_M}
+          strokeColor={colors.map.casing}
+          strokeWidth={4}
+          zIndex={Z_INDEX.publicParcel - 1}
+        />
+      )}
       <Circle
         isDashed
         center={position}

@@ -22,8 +22,19 @@ const ICONS = {
   outside: Globe,
 };
 
+const MISSING_PERMISSION_STATUSES: string[] = [
+  'denied',
+  'blocked',
+  'approximate',
+];
+
+interface LocationNoticeProps {
+  /** Replaces the explanation of a missing permission, which speaks of measuring. */
+  permissionMessage?: string;
+}
+
 /** Says why there is no usable position, with the way out. Empty when there is one. */
-export function LocationNotice() {
+export function LocationNotice({permissionMessage}: LocationNoticeProps) {
   const {t} = useTranslation();
   const status = useLocationStatus();
   const isHidden = status === 'ready' || status === 'checking';
@@ -33,6 +44,10 @@ export function LocationNotice() {
     return null;
   }
   const Icon = ICONS[status];
+  const message =
+    permissionMessage && MISSING_PERMISSION_STATUSES.includes(status)
+      ? permissionMessage
+      : t(`map.location.${status}.message`);
   return (
     <View className="gap-3">
       <View className="flex-row gap-3">
@@ -43,9 +58,7 @@ export function LocationNotice() {
           <AppText variant="strong" role="heading">
             {t(`map.location.${status}.title`)}
           </AppText>
-          <AppText variant="secondary">
-            {t(`map.location.${status}.message`)}
-          </AppText>
+          <AppText variant="secondary">{message}</AppText>
         </View>
       </View>
       <LocationActions status={status} />

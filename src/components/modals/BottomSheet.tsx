@@ -10,6 +10,8 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useScaledWindowHeight} from '@/hooks/useScaledWindowHeight';
+
 import {AppText} from '../AppText';
 import {DoubleTapGuard} from '../DoubleTapGuard';
 import {IconButton} from '../IconButton';
@@ -18,7 +20,9 @@ import {SheetEntrance} from './SheetEntrance';
 
 /** iOS drops a modal that is presented while another one is being dismissed. */
 const PRESENTATION_DELAY_MS = 60;
-const MIN_BACKDROP_HEIGHT = 24;
+/** A tall sheet shows the screen's header whole, or covers its title where height is scarce. */
+const MIN_BACKDROP_HEIGHT = {tallWindow: 56, shortWindow: 8};
+const MIN_TALL_WINDOW_HEIGHT_DP = 700;
 
 export interface BottomSheetProps {
   isOpen: boolean;
@@ -41,6 +45,7 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWindowTall = useScaledWindowHeight() >= MIN_TALL_WINDOW_HEIGHT_DP;
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
@@ -73,7 +78,9 @@ export function BottomSheet({
         style={{
           flex: 1,
           justifyContent: 'flex-end',
-          paddingTop: insets.top + MIN_BACKDROP_HEIGHT,
+          paddingTop:
+            insets.top +
+            MIN_BACKDROP_HEIGHT[isWindowTall ? 'tallWindow' : 'shortWindow'],
         }}>
         <SheetEntrance isFullHeight={!isScrollable}>
           <View

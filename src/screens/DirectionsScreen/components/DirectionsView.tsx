@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/IconButton';
 import {GpsPill} from '@/components/map/GpsPill';
+import {LocationNotice} from '@/components/map/LocationNotice';
 import {MapFrame} from '@/components/map/MapFrame';
 import {TargetLayer} from '@/components/map/TargetLayer';
 import {useKeepAwake} from '@/hooks/useKeepAwake';
@@ -16,7 +17,6 @@ import {useRoadRoute} from '../useRoadRoute';
 import {useStakeOut} from '../useStakeOut';
 import {DashedLeg} from './DashedLeg';
 import {GuidancePanel} from './GuidancePanel';
-import {NoPositionPanel} from './NoPositionPanel';
 import {ProgressMenu} from './ProgressMenu';
 import {RouteLine} from './RouteLine';
 
@@ -67,7 +67,9 @@ export function DirectionsView({target}: {target: NavigationTarget}) {
             targetPoint={targetPoint}
           />
         ) : (
-          <NoPositionPanel />
+          <LocationNotice
+            permissionMessage={t('find.directions.needsLocation')}
+          />
         )
       }>
       {road.route && !isNear && <RouteLine points={road.route.shape} />}

@@ -5,6 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {ErrorBoundary} from '@/components/ErrorBoundary';
+import {InitialLanguage} from '@/components/InitialLanguage';
 import {LanguageProvider} from '@/components/LanguageProvider';
 import {RuntimeProvider} from '@/components/RuntimeProvider';
 import {ToastHost} from '@/components/ToastHost';
@@ -16,6 +17,7 @@ export function App({services}: {services: Services}) {
     <ServicesProvider services={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
+          <InitialLanguage />
           <ErrorBoundary onError={services.crashReporter.recordError}>
             <RuntimeProvider>
               <LanguageProvider>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {hasSeenIntroAtom} from '@/atoms/intro';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useGuardedAction} from '@/hooks/useGuardedAction';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 
 export const INTRO_STEPS = ['purpose', 'method', 'limits'] as const;
@@ -14,6 +15,7 @@ export function useIntroSteps() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const setHasSeenIntro = useSetAtom(hasSeenIntroAtom);
+  const runGuarded = useGuardedAction();
   const [step, setStep] = useState<IntroStep>('purpose');
   const stepIndex = INTRO_STEPS.indexOf(step);
   const nextStep = INTRO_STEPS[stepIndex + 1];
@@ -22,7 +24,7 @@ export function useIntroSteps() {
   const finish = () => {
     // Navigation comes first, so that full storage cannot hold the user here.
     navigation.reset({routes: [{name: 'Map'}]});
-    setHasSeenIntro(true);
+    runGuarded(() => setHasSeenIntro(true));
   };
 
   return {

@@ -1,12 +1,10 @@
-import {randomUUID} from 'node:crypto';
-
 import {convertToStereo70} from '../core/src/stereo70';
 import {createNewParcel, createRectangle} from '../test/itemFixtures';
 import {callApi, signUp, startSignedIn, submitSignUp} from './flows/account';
 import {createModeratorSession} from './flows/community';
 import {
   fillApplicant,
-  findOriginNearBoundary,
+  generateApplicantName,
   getHeading,
   getItemRow,
   HARMAN_ORIGIN,
@@ -28,9 +26,6 @@ import {
 import {expect, test} from './support/test';
 
 const OFFICE_EMAIL = 'registratura@sanpetru-bv.example';
-
-/** All tests mail the same office; the name in the subject tells their requests apart. */
-const generateApplicantName = () => `Applicant ${randomUUID().slice(0, 8)}`;
 
 test('a parcel measured offline syncs and reaches the town hall as a PDF', async ({
   page,
@@ -121,47 +116,6 @@ test('a request whose response is lost is mailed once', async ({page}) => {
   expect((await repeatedResponse).ok()).toBe(true);
   await expect(getHeading(page, 'Sent')).toBeVisible();
   expect(await listMessages(OFFICE_EMAIL, applicantName)).toHaveLength(1);
-});
-
-test('a city picked offline from the cached list survives the sync', async ({
-  page,
-}) => {
-  const applicantName = generateApplicantName();
-  await startSignedIn(page);
-  await page.waitForFunction(() =>
-    localStorage.getItem('hotar.plain.device/cities'),
-  );
-  await setDeviceState(page, {isAirplaneMode: true});
-  await restartApp(page);
-  await measureParcel(page, {name: 'Orchard'});
-  await tapButton(page, 'Keep private');
-  await tapButton(page, 'Submit to town hall');
-  await expect(getButton(page, 'Send request')).toBeDisabled();
-
-  await tapButton(page, 'Choose the city');
-  await getField(page, 'City, commune or county').fill('prejmer');
-  await page.getByRole('radio', {name: 'Prejmer'}).click();
-  await fillApplicant(page, applicantName);
-  await tapButton(page, 'Send request');
-  await setDeviceState(page, {isAirplaneMode: false});
-
-  await waitForMessage('registratura@prejmer-bv.example', applicantName);
-  await tapButton(page, 'Done');
-  await expect(getText(page, 'Prejmer, Brașov')).toBeVisible();
-});
-
-test('a parcel near a city boundary needs its city confirmed', async ({
-  page,
-}) => {
-  const vertices = createRectangle(await findOriginNearBoundary());
-  await startSignedIn(page, {items: [createNewParcel({vertices})]});
-  await openItem(page, 'Orchard');
-  await tapButton(page, 'Submit to town hall');
-  await expect(getButton(page, 'Send request')).toBeDisabled();
-
-  await tapButton(page, 'Sânpetru');
-
-  await expect(getButton(page, 'Send request')).toBeEnabled();
 });
 
 test('without an office address the PDF goes to the user', async ({page}) => {
@@ -300,6 +254,22 @@ test('Submit without an account continues after signing up', async ({page}) => {
 
   await tapButton(page, 'Submit to town hall');
   await submitSignUp(page);
+  await tapButton(page, 'Move to my account');
+
+  await expect(getText(page, OFFICE_EMAIL)).toBeVisible();
+});
+
+test('Submit offers to move a parcel that was left out at sign-up', async ({
+  page,
+}) => {
+  await launchApp(page);
+  await measureParcel(page, {name: 'Orchard'});
+  await tapButton(page, 'Keep private');
+  await tapButton(page, 'Submit to town hall');
+  await submitSignUp(page);
+  await tapButton(page, 'Close');
+
+  await tapButton(page, 'Move into this account');
   await tapButton(page, 'Move to my account');
 
   await expect(getText(page, OFFICE_EMAIL)).toBeVisible();

@@ -79,7 +79,6 @@ test('a parcel that was not moved into the account', async ({page}) => {
   await submitSignUp(page);
   await tapButton(page, 'Close');
   await getText(page, 'This is not in your account').waitFor();
-  await page.clock.runFor(10_000);
   await captureState(page, 'item-not-moved');
 });
 

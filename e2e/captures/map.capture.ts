@@ -1,6 +1,6 @@
 import {createNewParcel, createRectangle, PARCEL_ORIGIN} from '../../test/itemFixtures';
 import {startSignedIn} from '../flows/account';
-import {getOffsetPosition, measurePoint, recordParcel} from '../flows/measure';
+import {getOffsetPosition, measurePoint, recordParcel, setPosition} from '../flows/measure';
 import {captureState} from '../support/capture';
 import {getText, installApp, launchApp, setDeviceState, tapButton} from '../support/phone';
 import {test} from '../support/test';
@@ -33,12 +33,13 @@ test('map with own parcels, a point and a draft', async ({page}) => {
       createNewParcel({name: 'Pășunea de la Valea Lungă, lângă pârâu', vertices: createRectangle(pastureOrigin)}),
     ],
   });
-  await measurePoint(page, {name: 'Fântâna', position: getOffsetPosition(-10, 60)});
+  await measurePoint(page, {name: 'Fântâna', position: getOffsetPosition(-10, 45)});
   await tapButton(page, 'Back');
   await recordParcel(page, [getOffsetPosition(0, -15), getOffsetPosition(20, -15)]);
   await tapButton(page, 'Close');
   await tapButton(page, 'Keep for later');
-  await getText(page, 'Continue measuring').waitFor();
+  await setPosition(page, getOffsetPosition(30, 30));
+  await tapButton(page, 'Show my position');
   await captureState(page, 'map-own-items');
 });
 

@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
 
 import {convertToStereo70} from '../../core/src/stereo70';
 import type {City} from '../../src/generated';
@@ -11,6 +12,11 @@ export const VALID_CNP = '1800101120017';
 
 /** In Hărman, Brașov, which the dev seed leaves without an office address. */
 export const HARMAN_ORIGIN = convertToStereo70({lat: 45.7167, lon: 25.6833});
+
+/** Tests mail the same office; the name in the subject tells their requests apart. */
+export function generateApplicantName() {
+  return `Applicant ${randomUUID().slice(0, 8)}`;
+}
 
 export function getItemRow(page: Page, name: string) {
   return page

@@ -55,6 +55,8 @@ async function writeContactSheet(page: Page, name: string, images: Buffer[]) {
  * side by side, and checks the state's accessibility.
  */
 export async function captureState(page: Page, name: string) {
+  // A toast keeps the language in which it was raised.
+  await expect(page.getByTestId('toast')).toHaveCount(0);
   const images = [];
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);

@@ -40,6 +40,7 @@ export function ToastHost() {
   return (
     <View
       role="status"
+      testID="toast"
       pointerEvents="none"
       className="absolute inset-x-5 items-center"
       style={{top: insets.top + HEADER_HEIGHT}}>

@@ -40,35 +40,40 @@ function createPosition({x70, y70}: Stereo70Point): Group[] {
   ];
 }
 
-function createEntity(type: string, layer: Layer, groups: Group[]): Group[] {
-  return [[0, type], [8, layer], ...groups];
+function serializeGroups(groups: Group[]): string {
+  return groups.map(([code, value]) => `${code}\r\n${value}\r\n`).join('');
 }
 
-function createText(
+/** Serializes at once, so that the groups of a large ring are not all in memory together. */
+function serializeEntity(type: string, layer: Layer, groups: Group[]): string {
+  return serializeGroups([[0, type], [8, layer], ...groups]);
+}
+
+function serializeText(
   layer: Layer,
   text: string,
   position: Stereo70Point,
   heightM: number,
-): Group[] {
-  return createEntity('TEXT', layer, [
+): string {
+  return serializeEntity('TEXT', layer, [
     ...createPosition(position),
     [40, heightM.toFixed(2)],
     [1, escapeText(text)],
   ]);
 }
 
-function createBoundary(vertices: readonly Stereo70Point[]): Group[] {
+function serializeBoundary(vertices: readonly Stereo70Point[]): string {
   return [
-    ...createEntity('POLYLINE', 'BOUNDARY', [
+    serializeEntity('POLYLINE', 'BOUNDARY', [
       [66, 1],
       ...createPosition({x70: 0, y70: 0}),
       [70, CLOSED_POLYLINE_FLAG],
     ]),
-    ...vertices.flatMap(vertex =>
-      createEntity('VERTEX', 'BOUNDARY', createPosition(vertex)),
+    ...vertices.map(vertex =>
+      serializeEntity('VERTEX', 'BOUNDARY', createPosition(vertex)),
     ),
-    ...createEntity('SEQEND', 'BOUNDARY', []),
-  ];
+    serializeEntity('SEQEND', 'BOUNDARY', []),
+  ].join('');
 }
 
 function calculateTextHeight(vertices: readonly Stereo70Point[]): number {
@@ -78,18 +83,18 @@ function calculateTextHeight(vertices: readonly Stereo70Point[]): number {
   return Math.min(MAX_TEXT_HEIGHT_M, Math.max(MIN_TEXT_HEIGHT_M, heightM));
 }
 
-function createEntities({kind, name, vertices}: ExportItem): Group[] {
+function serializeItem({kind, name, vertices}: ExportItem): string {
   const heightM = calculateTextHeight(vertices);
   const centroid = calculateCentroid(vertices);
   const namePosition = {...centroid, x70: centroid.x70 - 2 * heightM};
   return [
-    ...(kind === 'parcel' ? createBoundary(vertices) : []),
+    kind === 'parcel' ? serializeBoundary(vertices) : '',
     ...vertices.flatMap((vertex, index) => [
-      ...createEntity('POINT', 'POINTS', createPosition(vertex)),
-      ...createText('POINT_NUMBERS', String(index + 1), vertex, heightM),
+      serializeEntity('POINT', 'POINTS', createPosition(vertex)),
+      serializeText('POINT_NUMBERS', String(index + 1), vertex, heightM),
     ]),
-    ...createText('NAMES', name, namePosition, heightM),
-  ];
+    serializeText('NAMES', name, namePosition, heightM),
+  ].join('');
 }
 
 function createHeader(items: readonly ExportItem[]): Group[] {
@@ -141,10 +146,6 @@ function createTables(): Group[] {
   ];
 }
 
-function serializeGroups(groups: Group[]): string {
-  return groups.map(([code, value]) => `${code}\r\n${value}\r\n`).join('');
-}
-
 function serializeSection(name: string, content: string): string {
   return `0\r\nSECTION\r\n2\r\n${name}\r\n${content}0\r\nENDSEC\r\n`;
 }
@@ -154,11 +155,10 @@ function serializeSection(name: string, content: string): string {
  * release 12, which older surveying software and total stations also import.
  */
 export function createDxf(items: readonly ExportItem[]): string {
-  const entities = items.map(item => serializeGroups(createEntities(item)));
   return [
     serializeSection('HEADER', serializeGroups(createHeader(items))),
     serializeSection('TABLES', serializeGroups(createTables())),
-    serializeSection('ENTITIES', entities.join('')),
+    serializeSection('ENTITIES', items.map(serializeItem).join('')),
     serializeGroups([[0, 'EOF']]),
   ].join('');
 }

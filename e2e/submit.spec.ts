@@ -168,13 +168,16 @@ test('a request for a parcel edited while it was queued is shown again for revie
 }) => {
   const applicantName = generateApplicantName();
   await startSignedIn(page, {
-    items: [createNewParcel({visibility: 'public'})],
+    items: [createNewParcel()],
     state: {isAirplaneMode: true},
   });
   await openItem(page, 'Orchard');
   await submitParcel(page, applicantName);
   await tapButton(page, 'Done');
-  await tapButton(page, 'Make private');
+  await tapButton(page, 'Edit, copy or delete');
+  await tapButton(page, 'Edit');
+  await getField(page, 'Name').fill('Old orchard');
+  await tapButton(page, 'Save changes');
 
   await setDeviceState(page, {isAirplaneMode: false});
   await tapButton(page, 'Check and send again');

@@ -70,6 +70,10 @@ export class RecordTable {
     return this.listPending().filter(({item}) => item).length;
   }
 
+  hasPendingDeletion(): boolean {
+    return this.listPending().some(({item}) => !item);
+  }
+
   /** The stored count can drift after an interrupted write, so a positive answer is verified. */
   hasItemCountReached(limit: number): boolean {
     return (

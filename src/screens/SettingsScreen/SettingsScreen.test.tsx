@@ -38,6 +38,22 @@ test('signing out offline warns with the number of unsynced items', async () => 
   expect(screen.getByText(/^2 items are not synced yet/)).toBeOnTheScreen();
 });
 
+test('signing out offline warns of a deletion that the server lacks', async () => {
+  const {services} = createFakeServices({state: {isAirplaneMode: true}});
+  const runtime = createRuntime(services);
+  await runtime.signIn(createCredentials());
+  const {items, records} = runtime.account.get();
+  const {id} = items.create(createNewParcel());
+  records.write({...records.get(id), pendingWrite: null});
+  items.delete(id);
+  await renderApp(services);
+  await press('button', 'Settings');
+
+  await press('button', 'Sign out');
+
+  expect(screen.getByText(/^A deletion is not synced yet/)).toBeOnTheScreen();
+});
+
 test('offering to move items on full storage shows the failure', async () => {
   const {services, device} = createFakeServices();
   const runtime = createRuntime(services);

@@ -134,6 +134,8 @@ export const account = {
       '{{count, integer}} item is not synced yet. It stays on this phone only, and is sent when you sign in to this account again.',
     unsynced_other:
       '{{count, integer}} items are not synced yet. They stay on this phone only, and are sent when you sign in to this account again.',
+    pendingDeletion:
+      'A deletion is not synced yet. Until you sign in again, the item stays in your account, and on the map if it is public.',
     queued_one:
       '{{count, integer}} e-mail is waiting, and is not sent until you sign in again.',
     queued_other:

@@ -142,6 +142,8 @@ export const account = {
       '{{count, integer}} măsurători nu sunt încă sincronizate. Rămân doar pe acest telefon și se trimit când intri din nou în acest cont.',
     unsynced_other:
       '{{count, integer}} de măsurători nu sunt încă sincronizate. Rămân doar pe acest telefon și se trimit când intri din nou în acest cont.',
+    pendingDeletion:
+      'O ștergere nu este încă sincronizată. Până intri din nou în cont, măsurătoarea rămâne în cont și, dacă e publică, pe hartă.',
     queued_one:
       'Un e-mail așteaptă și nu se trimite până nu intri din nou în cont.',
     queued_few:

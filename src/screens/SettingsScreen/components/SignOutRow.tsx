@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getReasonCode} from '@/api/reasonCode';
@@ -19,7 +20,11 @@ export function SignOutRow() {
   const runtime = useRuntime();
   const sheet = useDisclosure();
   const {pendingCount} = useSyncStatus();
-  const queuedCount = useObservable(useAccount().outbox.entries).filter(
+  const {items, outbox, records} = useAccount();
+  const hasPendingDeletion = useSyncExternalStore(items.subscribe, () =>
+    records.hasPendingDeletion(),
+  );
+  const queuedCount = useObservable(outbox.entries).filter(
     entry => !entry.failureCode,
   ).length;
   const {showToast} = useToast();
@@ -47,6 +52,12 @@ export function SignOutRow() {
           <Notice
             tone="warning"
             message={t('account.signOut.unsynced', {count: pendingCount})}
+          />
+        )}
+        {hasPendingDeletion && (
+          <Notice
+            tone="warning"
+            message={t('account.signOut.pendingDeletion')}
           />
         )}
         {queuedCount > 0 && (

@@ -1,5 +1,4 @@
 import {formatStereo70Point, getPointLabel} from '@hotar/core';
-import {FlashList} from '@shopify/flash-list';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +11,7 @@ import {MissingItem} from '@/components/MissingItem';
 import {IconButton} from '@/components/IconButton';
 import {ConfirmSheet} from '@/components/modals/ConfirmSheet';
 import {ScreenFrame} from '@/components/ScreenFrame';
+import {VirtualList} from '@/components/VirtualList';
 import {useCoordinateLists} from '@/hooks/useCoordinateLists';
 import {useDisclosure} from '@/hooks/useDisclosure';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
@@ -66,7 +66,7 @@ export function StoredListView({list}: {list: CoordinateList | undefined}) {
           }
         />
       }>
-      <FlashList
+      <VirtualList
         data={list.points}
         extraData={language}
         ListHeaderComponent={

@@ -1,4 +1,4 @@
-import {formatCoordinate} from '@hotar/core';
+import {formatCoordinate, LIMITS} from '@hotar/core';
 import {describe, expect, test} from 'vitest';
 
 import type {ItemWrite} from '../src/items/schemas';
@@ -75,4 +75,15 @@ describe.skipIf(!hasPoppler)('the text of the PDF', () => {
     );
     expect(expectedRows.filter(row => !text.includes(row))).toEqual([]);
   });
+});
+
+test('the worker has enough memory for the largest PDF three times in a row', async () => {
+  const vertices = createRegularPolygon(LIMITS.verticesPerParcel);
+  const statuses = [];
+
+  for (let round = 0; round < 3; round++) {
+    statuses.push((await downloadPdf({vertices})).response.status);
+  }
+
+  expect(statuses).toEqual([200, 200, 200]);
 });

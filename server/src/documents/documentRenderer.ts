@@ -16,8 +16,8 @@ export interface DocumentRenderer {
 /** An idle thread exits and returns its memory. */
 const IDLE_TIMEOUT_MS = 60_000;
 const TASK_TIMEOUT_MS = 60_000;
-/** A small heap is collected early. The PDF of 2,000 vertices needs under 64 MB. */
-const HEAP_LIMITS = {maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 6};
+/** A small heap is collected early. Consecutive PDFs of 2,000 vertices need about 120 MB. */
+const HEAP_LIMITS = {maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 6};
 
 /** The worker is beside this module: built in dist/, or as source that needs a TypeScript loader. */
 const WORKER = import.meta.url.endsWith('.ts')

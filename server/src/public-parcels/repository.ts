@@ -1,6 +1,6 @@
 import {LIMITS, type LatLonBounds} from '@hotar/core';
 
-import {queryOne, type Queryable} from '../database/pool';
+import type {Queryable} from '../database/pool';
 import type {PublicParcel} from './schemas';
 
 /** Bounds a response to about 2.5 MB; 300 typical parcels have 3,300 vertices. */
@@ -17,23 +17,17 @@ export async function serializeViewport(
   database: Queryable,
   {west, south, east, north}: LatLonBounds,
 ): Promise<string> {
-  const {parcelsJson, isTruncated} = await queryOne<{
-    parcelsJson: string;
-    isTruncated: boolean;
-  }>(
-    database,
-    `SELECT coalesce(string_agg(response_json, ',') FILTER (WHERE fits), '') AS "parcelsJson",
-       coalesce(bool_or(NOT fits), false) AS "isTruncated"
+  // A row past either limit has a null `json`, so its text is never transferred.
+  const {rows} = await database.query<{json: string | null}>(
+    `SELECT CASE WHEN count(*) OVER running <= $7 AND sum(vertex_count) OVER running <= $8
+              THEN response_json END AS json
      FROM (
-       SELECT response_json, count(*) OVER running <= $7 AND sum(vertex_count) OVER running <= $8 AS fits
-       FROM (
-         SELECT response_json, vertex_count FROM public_parcels
-         WHERE geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)
-         ORDER BY geometry <#> ST_Point($5, $6, 4326)
-         LIMIT $7 + 1
-       ) AS nearest
-       WINDOW running AS (ROWS UNBOUNDED PRECEDING)
-     ) AS ranked`,
+       SELECT response_json, vertex_count FROM public_parcels
+       WHERE geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)
+       ORDER BY geometry <#> ST_Point($5, $6, 4326)
+       LIMIT $7 + 1
+     ) AS nearest
+     WINDOW running AS (ROWS UNBOUNDED PRECEDING)`,
     [
       west,
       south,
@@ -45,7 +39,9 @@ export async function serializeViewport(
       MAX_VERTICES_PER_VIEWPORT,
     ],
   );
-  return `{"parcels":[${parcelsJson}],"isTruncated":${isTruncated}}`;
+  const parcels = rows.map(row => row.json).filter(json => json !== null);
+  const isTruncated = parcels.length < rows.length;
+  return `{"parcels":[${parcels.join(',')}],"isTruncated":${isTruncated}}`;
 }
 
 /** `idDigits` is a result of `parseParcelId`. Two parcels can share a short ID. */

@@ -7,21 +7,21 @@ import {createAtomStore} from './runtime';
 const deviceAtom = createDeviceAtom('count', 0);
 const accountAtom = createAccountAtom('count', 0);
 
-function launch({services, device} = createRuntimeServices()) {
+function launchApp({services, device} = createRuntimeServices()) {
   const runtime = createRuntime(services);
   return {services, device, runtime, store: createAtomStore(runtime)};
 }
 
 it('reads the stored value after a restart', () => {
-  const app = launch();
+  const app = launchApp();
 
   app.store.set(deviceAtom, count => count + 1);
 
-  expect(launch(app).store.get(deviceAtom)).toBe(1);
+  expect(launchApp(app).store.get(deviceAtom)).toBe(1);
 });
 
 it('keeps the previous value when the write fails', () => {
-  const {device, store} = launch();
+  const {device, store} = launchApp();
   device.setState({isStorageFull: true});
 
   expect(() => store.set(deviceAtom, 1)).toThrow('storage_failed');
@@ -29,7 +29,7 @@ it('keeps the previous value when the write fails', () => {
 });
 
 it('shows an account value to its own account only', async () => {
-  const {runtime, store} = launch();
+  const {runtime, store} = launchApp();
   const credentials = createCredentials();
   await runtime.signIn(credentials);
   store.set(accountAtom, 1);
@@ -42,7 +42,7 @@ it('shows an account value to its own account only', async () => {
 });
 
 it('moves a value set without an account into the account', async () => {
-  const {runtime, store} = launch();
+  const {runtime, store} = launchApp();
   store.set(accountAtom, 1);
 
   await runtime.signIn(createCredentials());

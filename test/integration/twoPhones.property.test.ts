@@ -70,7 +70,7 @@ const clockAction = createAction('setClock', {
 const addClockActions = (action: fc.Arbitrary<Action>) =>
   fc.oneof({weight: 8, arbitrary: action}, {weight: 1, arbitrary: clockAction});
 
-async function simulate(
+async function simulateActions(
   actions: Action[],
   {isSinglePhone = false} = {},
 ): Promise<Simulation> {
@@ -138,7 +138,7 @@ it(
       fc.asyncProperty(
         createActions(addClockActions(addSyncActions(anyUserAction))),
         async actions => {
-          const simulation = await simulate(actions);
+          const simulation = await simulateActions(actions);
           await expectConvergence(simulation);
           expectNoLostEdit(simulation);
           expectNoRevertedWrite(simulation);
@@ -156,7 +156,7 @@ it(
       fc.asyncProperty(
         createActions(addSyncActions(anyUserAction)),
         async actions => {
-          expectOnlyLaterEditsRestored(await simulate(actions));
+          expectOnlyLaterEditsRestored(await simulateActions(actions));
         },
       ),
       {seed: SEED, numRuns: RUN_COUNT},
@@ -173,7 +173,7 @@ it(
         async actions => {
           const {
             phones: [phone],
-          } = await simulate(actions, {isSinglePhone: true});
+          } = await simulateActions(actions, {isSinglePhone: true});
 
           expect(phone.account.conflicts.get()).toEqual([]);
         },

@@ -60,21 +60,21 @@ export function ExportSheet({items, isOpen, onClose}: ExportSheetProps) {
     return onlyItem?.syncState === 'synced' ? null : 'pdfNeedsSync';
   }
 
-  function close() {
+  function closeSheet() {
     exportMutation.reset();
     onClose();
   }
 
   function startExport(request: ExportRequest) {
     exportMutation.mutate(request, {
-      onSuccess: outcome => outcome === 'shared' && close(),
+      onSuccess: outcome => outcome === 'shared' && closeSheet(),
     });
   }
 
   return (
     <BottomSheet
       isOpen={isOpen}
-      onClose={close}
+      onClose={closeSheet}
       title={t('items.export.title')}>
       {exportMutation.isError && (
         <Notice

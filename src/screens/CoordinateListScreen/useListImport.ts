@@ -35,7 +35,7 @@ export function useListImport(initialText: string) {
   }
 
   /** Appends, because a long table is copied one page at a time. */
-  async function paste() {
+  async function pasteText() {
     const pastedText = await clipboard.getText();
     if (pastedText.trim() === '') {
       showErrorToast(t('find.form.nothingToPaste'));
@@ -66,7 +66,7 @@ export function useListImport(initialText: string) {
   }
 
   /** Returns the ID of the stored list, or null after showing why it was not stored. */
-  function save(): string | null {
+  function saveList(): string | null {
     const id = createUuid();
     try {
       addList({
@@ -95,8 +95,8 @@ export function useListImport(initialText: string) {
     pointList,
     errors,
     clear: () => replaceText(''),
-    paste,
+    pasteText,
     openFile,
-    save,
+    saveList,
   };
 }

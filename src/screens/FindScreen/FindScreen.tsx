@@ -4,10 +4,10 @@ import {useFindSearch} from './useFindSearch';
 
 export function FindScreen() {
   const findSearch = useFindSearch();
-  const {outcome, edit, search} = findSearch;
+  const {outcome, editQuery, runSearch} = findSearch;
 
   return outcome.status === 'found' ? (
-    <ResultView result={outcome} onEdit={edit} onSearch={search} />
+    <ResultView result={outcome} onEdit={editQuery} onSearch={runSearch} />
   ) : (
     <SearchView findSearch={findSearch} />
   );

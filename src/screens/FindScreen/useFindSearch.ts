@@ -43,16 +43,16 @@ export function useFindSearch() {
     }
   }, [foundQuery, addSearch]);
 
-  function search(nextQuery: FindQuery) {
+  function runSearch(nextQuery: FindQuery) {
     Keyboard.dismiss();
     form.reset(createFormValues(nextQuery, language));
     setQuery(nextQuery);
   }
 
-  function submit() {
+  function submitForm() {
     const result = readFindForm(form.getValues());
     if ('query' in result) {
-      search(result.query);
+      runSearch(result.query);
       return;
     }
     result.errors.forEach(([name, message], index) =>
@@ -61,27 +61,35 @@ export function useFindSearch() {
   }
 
   /** Leaves the result, or discards the message about the previous search. */
-  function edit() {
+  function editQuery() {
     setQuery(null);
     form.clearErrors();
   }
 
   function selectFormat(format: SearchFormat) {
-    edit();
+    editQuery();
     form.setValue('format', format);
   }
 
-  async function paste() {
+  async function pasteQuery() {
     const text = (await clipboard.getText()).trim();
     const pastedQuery = readPastedText(text);
     if (pastedQuery === 'table') {
       navigation.navigate('CoordinateList', {text});
     } else if (pastedQuery) {
-      search(pastedQuery);
+      runSearch(pastedQuery);
     } else {
       showErrorToast(t('find.form.nothingToPaste'));
     }
   }
 
-  return {form, outcome, search, submit, edit, selectFormat, paste};
+  return {
+    form,
+    outcome,
+    runSearch,
+    submitForm,
+    editQuery,
+    selectFormat,
+    pasteQuery,
+  };
 }

@@ -9,7 +9,7 @@ import {createRuntime} from '../../sync/runtime';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function press(role, name) {
+async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, {name}));
   await advanceTime(0);
   await advanceTime(100);
@@ -23,7 +23,7 @@ async function openSettings({credentials, items} = {}) {
     await createRuntime(services).signIn(credentials);
   }
   await renderApp(services, {items});
-  await press('button', 'Settings');
+  await pressControl('button', 'Settings');
   return device;
 }
 
@@ -33,7 +33,7 @@ test('signing out offline warns with the number of unsynced items', async () => 
     items: [createNewParcel(), createNewPoint()],
   });
 
-  await press('button', 'Sign out');
+  await pressControl('button', 'Sign out');
 
   expect(screen.getByText(/^2 items are not synced yet/)).toBeOnTheScreen();
 });
@@ -47,9 +47,9 @@ test('signing out offline warns of a deletion that the server lacks', async () =
   records.write({...records.get(id), pendingWrite: null});
   items.delete(id);
   await renderApp(services);
-  await press('button', 'Settings');
+  await pressControl('button', 'Settings');
 
-  await press('button', 'Sign out');
+  await pressControl('button', 'Sign out');
 
   expect(screen.getByText(/^A deletion is not synced yet/)).toBeOnTheScreen();
 });
@@ -61,10 +61,10 @@ test('offering to move items on full storage shows the failure', async () => {
   await runtime.signIn(createCredentials());
   runtime.resolveAnonymousItems({shouldMove: false});
   await renderApp(services);
-  await press('button', 'Settings');
+  await pressControl('button', 'Settings');
   device.setState({isStorageFull: true});
 
-  await press('button', /^1 measurement without an account/);
+  await pressControl('button', /^1 measurement without an account/);
 
   expect(screen.getByText(/could not store this/)).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('crash reports are off until the user consents', async () => {
   const device = await openSettings();
   expect(device.log.isCrashReportingEnabled).toBe(false);
 
-  await press('switch', /Send crash reports/);
+  await pressControl('switch', /Send crash reports/);
 
   expect(device.log.isCrashReportingEnabled).toBe(true);
 });
@@ -81,8 +81,8 @@ test('crash reports are off until the user consents', async () => {
 test('the chosen language replaces that of the phone', async () => {
   await openSettings();
 
-  await press('button', /^Language/);
-  await press('radio', 'Română');
+  await pressControl('button', /^Language/);
+  await pressControl('radio', 'Română');
 
   expect(screen.getByText('Setări')).toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ export function useShareForm(item: Item, replacedEntryId: string | undefined) {
   );
   const enqueue = useEnqueueDelivery(item, leaveGuard, replacedEntryId);
 
-  async function send() {
+  async function sendShare() {
     const recipients = recipientsField.validate();
     await handleSubmit(({message}) => {
       if (recipients) {
@@ -51,6 +51,6 @@ export function useShareForm(item: Item, replacedEntryId: string | undefined) {
     isLimitReached:
       countRecentDeliveries(history, 'share', Date.now()) >=
       LIMITS.sharesPerDay,
-    send,
+    sendShare,
   };
 }

@@ -32,8 +32,8 @@ export function ImportView({initialText, onSaved}: ImportViewProps) {
     isSwapped ||
     errors.some(error => error.code === 'outside_romania');
 
-  function save() {
-    const listId = listImport.save();
+  function saveAndOpenList() {
+    const listId = listImport.saveList();
     if (listId) {
       onSaved(listId);
     }
@@ -58,7 +58,7 @@ export function ImportView({initialText, onSaved}: ImportViewProps) {
             }
             isDisabled={!hasPoints}
             isLoading={text !== parsedText}
-            onPress={save}
+            onPress={saveAndOpenList}
           />
         </>
       }>

@@ -18,7 +18,7 @@ const FIELD_STYLE = {height: 132};
 
 export function SourceInput({listImport}: {listImport: ListImport}) {
   const {t} = useTranslation();
-  const {text, setText, clear, paste, openFile, fileErrorCode} = listImport;
+  const {text, setText, clear, pasteText, openFile, fileErrorCode} = listImport;
 
   return (
     <View className="gap-3">
@@ -33,7 +33,7 @@ export function SourceInput({listImport}: {listImport: ListImport}) {
           variant="secondary"
           icon={ClipboardPaste}
           label={t('find.paste')}
-          onPress={paste}
+          onPress={pasteText}
           className="grow"
         />
         <Button

@@ -17,7 +17,15 @@ import {SearchNotice} from './SearchNotice';
 
 export function SearchView({findSearch}: {findSearch: FindSearch}) {
   const {t} = useTranslation();
-  const {form, outcome, search, submit, edit, selectFormat, paste} = findSearch;
+  const {
+    form,
+    outcome,
+    runSearch,
+    submitForm,
+    editQuery,
+    selectFormat,
+    pasteQuery,
+  } = findSearch;
   const format = useWatch({control: form.control, name: 'format'});
 
   return (
@@ -29,14 +37,14 @@ export function SearchView({findSearch}: {findSearch: FindSearch}) {
             variant="secondary"
             icon={ClipboardPaste}
             label={t('find.paste')}
-            onPress={paste}
+            onPress={pasteQuery}
             className="px-4"
           />
           <Button
             icon={Search}
             label={t('find.form.submit')}
             isLoading={outcome.status === 'loading'}
-            onPress={submit}
+            onPress={submitForm}
             className="flex-1"
           />
         </View>
@@ -52,11 +60,11 @@ export function SearchView({findSearch}: {findSearch: FindSearch}) {
       <SearchFields
         form={form}
         format={format}
-        onEdit={edit}
-        onSubmit={submit}
+        onEdit={editQuery}
+        onSubmit={submitForm}
       />
-      <SearchNotice outcome={outcome} format={format} onSearch={search} />
-      <RecentSearchSection onSearch={search} />
+      <SearchNotice outcome={outcome} format={format} onSearch={runSearch} />
+      <RecentSearchSection onSearch={runSearch} />
       <CoordinateListSection />
     </ScreenFrame>
   );

@@ -23,7 +23,7 @@ interface ShareFormProps {
 
 export function ShareForm({item, replacedEntryId}: ShareFormProps) {
   const {t} = useTranslation();
-  const {control, recipientsField, leaveGuard, isLimitReached, send} =
+  const {control, recipientsField, leaveGuard, isLimitReached, sendShare} =
     useShareForm(item, replacedEntryId);
 
   return (
@@ -38,7 +38,7 @@ export function ShareForm({item, replacedEntryId}: ShareFormProps) {
             icon={Send}
             label={t('delivery.share.send')}
             isDisabled={isLimitReached}
-            onPress={send}
+            onPress={sendShare}
           />
         </>
       }>

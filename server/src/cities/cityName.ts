@@ -6,11 +6,12 @@ function capitalizeWord(word: string, offset: number): string {
     : word.charAt(0).toUpperCase() + word.slice(1);
 }
 
-/** Repairs the capitals (`NăSturelu`), spacing and cedillas (`ş`, `ţ`) of source data. */
+/** Repairs the capitals (`NăSturelu`), spacing and substitute diacritics (`ã`, `ş`, `ţ`) of source data. */
 export function normalizeCityName(name: string): string {
   return name
     .normalize('NFC')
     .toLowerCase()
+    .replaceAll('ã', 'ă')
     .replaceAll('ş', 'ș')
     .replaceAll('ţ', 'ț')
     .replace(/\s*-\s*/g, '-')

@@ -4,8 +4,9 @@ import {
   LIMITS,
   MIN_PARCEL_VERTEX_COUNT,
 } from '@hotar/core';
-import {useEffect, useMemo, useReducer, useState} from 'react';
+import {useEffect, useMemo, useReducer} from 'react';
 
+import {useDigitizeMode} from '@/hooks/useDigitizeMode';
 import {useDigitizer} from '@/hooks/useDigitizer';
 import type {DraftHandle} from '@/hooks/useDraft';
 import {useGpsRecording} from '@/hooks/useGpsRecording';
@@ -35,9 +36,12 @@ export function useParcelEditor({draft, updateDraft}: DraftHandle) {
     createEditorState,
   );
   const {vertices, selectedIndex, insertionIndex} = state;
-  const [isDigitizing, setIsDigitizing] = useState(false);
   const {feedback, setFeedback} = useMeasureFeedback();
   const camera = useParcelCamera(vertices);
+  const {isDigitizing, stopDigitizing, toggleDigitizing} = useDigitizeMode({
+    clearFeedback: () => setFeedback(null),
+    showPosition: camera.recenter,
+  });
   const snapping = useSnapping(camera.viewport?.bounds ?? null, draft.id);
   const digitizePosition = useDigitizer();
   const recording = useGpsRecording();
@@ -114,8 +118,7 @@ export function useParcelEditor({draft, updateDraft}: DraftHandle) {
       setFeedback({code: 'too_many_vertices'});
       return;
     }
-    setFeedback(null);
-    setIsDigitizing(false);
+    stopDigitizing();
     camera.showOverview();
     recording.start(vertex => placeVertex(vertex, movedIndex));
   }
@@ -147,13 +150,7 @@ export function useParcelEditor({draft, updateDraft}: DraftHandle) {
     digitizeVertex,
     recordVertex,
     selectVertex,
-    toggleDigitizing() {
-      setFeedback(null);
-      setIsDigitizing(!isDigitizing);
-      if (!isDigitizing) {
-        camera.recenter();
-      }
-    },
+    toggleDigitizing,
     handleMapPress(position: LatLon) {
       if (isDigitizing) {
         digitizeVertex(position, null);
@@ -164,8 +161,7 @@ export function useParcelEditor({draft, updateDraft}: DraftHandle) {
       }
     },
     startWalk() {
-      setFeedback(null);
-      setIsDigitizing(false);
+      stopDigitizing();
       camera.showOverview();
       walk.start();
     },

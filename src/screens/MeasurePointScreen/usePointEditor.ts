@@ -1,6 +1,6 @@
 import type {CapturedVertex, LatLon} from '@hotar/core';
-import {useState} from 'react';
 
+import {useDigitizeMode} from '@/hooks/useDigitizeMode';
 import {useDigitizer} from '@/hooks/useDigitizer';
 import type {DraftHandle} from '@/hooks/useDraft';
 import {useGpsRecording} from '@/hooks/useGpsRecording';
@@ -15,7 +15,10 @@ export function usePointEditor(
   const recording = useGpsRecording();
   const digitizePosition = useDigitizer();
   const {feedback, setFeedback} = useMeasureFeedback();
-  const [isDigitizing, setIsDigitizing] = useState(false);
+  const {isDigitizing, stopDigitizing, toggleDigitizing} = useDigitizeMode({
+    clearFeedback: () => setFeedback(null),
+    showPosition: camera.recenter,
+  });
 
   function placeVertex(vertex: CapturedVertex) {
     updateDraft({vertices: [vertex]});
@@ -27,18 +30,11 @@ export function usePointEditor(
     feedback,
     isDigitizing,
     recordPoint() {
-      setFeedback(null);
-      setIsDigitizing(false);
+      stopDigitizing();
       camera.recenter();
       recording.start(placeVertex);
     },
-    toggleDigitizing() {
-      setFeedback(null);
-      setIsDigitizing(!isDigitizing);
-      if (!isDigitizing) {
-        camera.recenter();
-      }
-    },
+    toggleDigitizing,
     handleMapPress(position: LatLon) {
       if (!isDigitizing) {
         setFeedback({code: 'digitizing_off'});

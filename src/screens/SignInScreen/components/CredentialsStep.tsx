@@ -15,6 +15,7 @@ import {useStackNavigation} from '@/hooks/useStackNavigation';
 
 import type {SignInForm} from '../useSignInForm';
 import {SignInIntroduction} from './SignInIntroduction';
+import {SkipSignInButton} from './SkipSignInButton';
 
 export function CredentialsStep({form}: {form: SignInForm}) {
   const {t} = useTranslation();
@@ -37,14 +38,7 @@ export function CredentialsStep({form}: {form: SignInForm}) {
             isLoading={form.isSubmitting}
             onPress={form.submit}
           />
-          {!isKeyboardOpen && (
-            <Button
-              variant="text"
-              className="-mb-2"
-              label={t('account.signIn.skip')}
-              onPress={() => navigation.goBack()}
-            />
-          )}
+          {!isKeyboardOpen && <SkipSignInButton />}
         </>
       }>
       {!isKeyboardOpen && <SignInIntroduction />}

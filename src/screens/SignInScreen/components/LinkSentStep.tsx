@@ -5,10 +5,10 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {ReasonNotice} from '@/components/ReasonNotice';
 import {ScreenFrame} from '@/components/ScreenFrame';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {useToast} from '@/hooks/useToast';
 
 import type {SignInForm} from '../useSignInForm';
+import {SkipSignInButton} from './SkipSignInButton';
 
 interface LinkSentStepProps {
   email: string;
@@ -17,7 +17,6 @@ interface LinkSentStepProps {
 
 export function LinkSentStep({email, form}: LinkSentStepProps) {
   const {t} = useTranslation();
-  const navigation = useStackNavigation();
   const {showToast} = useToast();
 
   return (
@@ -34,12 +33,7 @@ export function LinkSentStep({email, form}: LinkSentStepProps) {
               void form.requestLink(() => showToast(t('account.link.resent')))
             }
           />
-          <Button
-            variant="text"
-            className="-mb-2"
-            label={t('account.signIn.skip')}
-            onPress={() => navigation.goBack()}
-          />
+          <SkipSignInButton />
         </>
       }>
       <EmptyState

@@ -1,3 +1,4 @@
+import {hasReferenceData} from '../core/test/referenceData';
 import type {Page} from '@playwright/test';
 
 import {searchStereo70, startStakeOut} from './flows/find';
@@ -65,7 +66,7 @@ test.describe('far from the target', () => {
   });
 
   test('past the end of the road the arrow takes over', async ({page}) => {
-    test.skip(!process.env.REFERENCE_DATA_DIR, 'Needs the reference roads.');
+    test.skip(!hasReferenceData, 'Needs the reference roads.');
     await openPointDirections(page);
     await expect(getText(page, /^Then [\d.]+ km off the road/)).toBeVisible();
     await moveTo(page, 0, -1500);
@@ -95,7 +96,7 @@ test.describe('far from the target', () => {
   });
 
   test('unconnected roads give the no-route state', async ({page}) => {
-    test.skip(!process.env.REFERENCE_DATA_DIR, 'Needs the reference roads.');
+    test.skip(!hasReferenceData, 'Needs the reference roads.');
     await tapButton(page, 'Find');
     await searchStereo70(page, '330000', '590000');
     await tapButton(page, 'Go');
